@@ -1,0 +1,22 @@
+import { DAY_MINUTES, MINUTE_MS } from "../utils/dates";
+
+export const FREE_LIMIT = 5;
+const CACHE_TRUST_MS = 30 * DAY_MINUTES * MINUTE_MS;
+
+/** The first instant at which a cached Pro entitlement no longer counts. */
+export const proEndsAt = ({ expiresAt, checkedAt }) =>
+  Math.min(
+    Date.parse(checkedAt) + CACHE_TRUST_MS + 1,
+    expiresAt ? Date.parse(expiresAt) : Infinity,
+  );
+
+export const isPro = (entitlement, now) =>
+  entitlement?.tier === "pro" && now < proEndsAt(entitlement);
+
+/** `activeCount` is the number of waiting and ready items. */
+export const hasRoom = (pro, activeCount) => pro || activeCount < FREE_LIMIT;
+
+export const canChooseWait = (pro, minutes) =>
+  pro || minutes % DAY_MINUTES === 0;
+
+export const canChooseList = (pro, list) => pro || list.isDefault;
