@@ -20,3 +20,10 @@ export const canChooseWait = (pro, minutes) =>
   pro || minutes % DAY_MINUTES === 0;
 
 export const canChooseList = (pro, list) => pro || list.isDefault;
+
+/** A record keeps its last plan as `source` after Pro ends, which tells lapsed from never had. */
+export const hasLapsed = (entitlement, now) =>
+  Boolean(entitlement?.source) && !isPro(entitlement, now);
+
+export const isSubscriber = (entitlement, now) =>
+  isPro(entitlement, now) && entitlement.source !== "lifetime";

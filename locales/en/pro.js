@@ -1,1 +1,3 @@
-export default {};
+export default {
+  unreachable: "Store unreachable, try again",
+};

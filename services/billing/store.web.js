@@ -1,0 +1,3 @@
+import createLocalStore from "./createLocalStore";
+
+export default createLocalStore();

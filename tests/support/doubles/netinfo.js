@@ -1,0 +1,7 @@
+/** Set `connection.isConnected = false` to go offline. */
+export const connection = { isConnected: true };
+
+export default {
+  configure: () => {},
+  refresh: async () => ({ ...connection }),
+};
