@@ -91,6 +91,9 @@ const createBilling = (store) => {
     return outcome;
   };
 
+  // Renewals, refunds, and purchases that clear after a wait or a time-out.
+  store.onChange(() => getEntitlement().catch(() => {}));
+
   return { getProducts, purchase, restore, getEntitlement, switchToLifetime };
 };
 

@@ -8,6 +8,3 @@ export const isTestStore = store.isTest;
 /** Asks the store again. If it can't be reached, the cache stands. */
 export const refreshEntitlement = () =>
   Billing.getEntitlement().catch(() => {});
-
-// Renewals, refunds, and purchases that clear after a wait or a time-out.
-store.onChange(refreshEntitlement);
