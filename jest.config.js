@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   "entities",
   "dom(handler|utils|elementtype|-serializer)",
   "@exodus/bytes",
+  "country-to-currency",
 ];
 
 const shared = {

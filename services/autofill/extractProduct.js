@@ -1,0 +1,37 @@
+import once from "lodash/once";
+import { resolveLink } from "../../utils/links";
+import { isAmazon, readAmazon } from "./page/amazon";
+import { currencyClues } from "./page/currency";
+import { findElements, readMetaTags, splitPage } from "./page/markup";
+import { readShop } from "./page/shop";
+
+const openPage = (html, address) => {
+  const link = resolveLink(address) ?? undefined;
+  const { markup, scripts } = splitPage(html);
+  const [base] = findElements(markup, /<base\s/gi, 1);
+  const page = {
+    html,
+    markup,
+    scripts,
+    meta: readMetaTags(markup),
+    url: link && new URL(link),
+    base: resolveLink(base?.attributes.href ?? "", link) ?? link,
+    getClues: once(() => currencyClues(page)),
+  };
+  return page;
+};
+
+/**
+ * A product page's `{ title, priceMinor, currency, imageUrl }`, each null when unknown.
+ * A price with no known currency is in hundredths.
+ */
+export const extractProduct = (html, url) => {
+  const page = openPage(String(html ?? ""), url);
+  const found = (isAmazon(page.url) ? readAmazon(page) : readShop(page)) ?? {};
+  return {
+    title: found.title || null,
+    priceMinor: found.priceMinor ?? null,
+    currency: found.currency ?? null,
+    imageUrl: found.imageUrl ?? null,
+  };
+};

@@ -1,0 +1,63 @@
+import { readLooseJson } from "./looseJson";
+
+const MAX_JSON_LENGTH = 1_000_000;
+const MAX_ENTRIES = 100;
+const PRODUCT =
+  /(^|[/:,])(\w*Product(Group|Model)?|Book|Vehicle|Car|VideoGame|SoftwareApplication)(,|$)/i;
+const NOT_THE_PRICE = /ListPrice|Strikethrough|MSRP|Installment|Downpayment/i;
+
+const list = (value) => [value].flat(3).slice(0, MAX_ENTRIES).filter(Boolean);
+const isText = (value) => typeof value === "string";
+const firstText = (value) =>
+  list(value)
+    .map((entry) => entry["@value"] ?? entry)
+    .find(isText);
+const typeOf = (node) => list(node["@type"]).filter(isText).join();
+
+/** The things that a block is about. Lists and related products are not among them. */
+const subjects = (json) =>
+  list(json)
+    .flatMap((node) => [node, ...list(node["@graph"])])
+    .flatMap((node) => [
+      node,
+      ...list(node.mainEntity ?? node.object),
+      ...list(node.itemOffered).map((item) => ({ offers: node, ...item })),
+    ]);
+
+const termsOf = (offer) =>
+  [offer, ...list(offer.priceSpecification)]
+    .filter((terms) => !NOT_THE_PRICE.test(firstText(terms.priceType)))
+    .map((terms) => ({
+      amount: list(terms.price || terms.Price || terms.lowPrice)[0],
+      currency: firstText(terms.priceCurrency ?? offer.priceCurrency),
+      url: firstText(offer.url),
+    }));
+
+const offersOf = (node) =>
+  list(node.offers ?? node.Offers ?? node.offer ?? node)
+    .flatMap((offer) => [offer, ...list(offer.offers)])
+    .slice(0, MAX_ENTRIES)
+    .flatMap(termsOf);
+
+const imagesOf = (node) =>
+  list(node.image).map((image) =>
+    firstText(image.contentUrl ?? image.url ?? image),
+  );
+
+/** The products that a page's JSON-LD describes, as `{ name, offers, images }`. */
+export const readJsonLd = (scripts) =>
+  scripts
+    .filter((script) => /^[^>]{0,300}ld(\+|&#x2B;|&#43;)json/i.test(script))
+    .slice(0, MAX_ENTRIES)
+    .map((script) => script.slice(script.indexOf(">") + 1, MAX_JSON_LENGTH))
+    .flatMap((json) => subjects(readLooseJson(json)))
+    .filter((node) => PRODUCT.test(typeOf(node)))
+    .slice(0, MAX_ENTRIES)
+    .map((node) => {
+      const versions = [node, ...list(node.hasVariant)];
+      return {
+        name: firstText(node.name ?? node.Name),
+        offers: versions.flatMap(offersOf),
+        images: versions.flatMap(imagesOf),
+      };
+    });

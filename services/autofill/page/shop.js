@@ -1,0 +1,128 @@
+import maxBy from "lodash/maxBy";
+import { choosePrice } from "./choosePrice";
+import { readJsonLd } from "./jsonLd";
+import { findElements, textOf } from "./markup";
+import { readMicrodata } from "./microdata";
+import { findHeading, likeness, shareIn, shopNameRemover } from "./names";
+import { choosePhoto } from "./photo";
+import { isRefusal } from "./refusal";
+import { readScriptOffers } from "./scriptState";
+import { readShownPrices } from "./shownPrices";
+
+const PRICE_TAGS = [
+  "product:sale_price",
+  "product:price",
+  "og:price",
+  "og:product:price",
+];
+
+const metaOffers = (meta) =>
+  PRICE_TAGS.map((name) => ({
+    amount: meta.get(`${name}:amount`) ?? meta.get(name),
+    currency: meta.get(`${name}:currency`),
+  }));
+
+/** Those that the page is about: among several products, the one that has the page's name. */
+const ownProducts = (products, labels) => {
+  if (new Set(products.map(({ name }) => name).filter(Boolean)).size <= 1)
+    return products;
+  const match = ({ name }) =>
+    Math.max(0, ...labels.map((label) => likeness(name, label)));
+  const best = maxBy(products, match);
+  const named =
+    match(best) >= 0.65 &&
+    labels.some((label) => shareIn(best.name, label) >= 0.7);
+  return named ? products.filter(({ name }) => name === best.name) : [];
+};
+
+/** What the page says of itself: its titles, its heading and the products in its metadata. */
+const readClaims = (page) => {
+  const { markup, meta, scripts } = page;
+  const withoutShop = shopNameRemover(page);
+  const [tabTitle = ""] = findElements(markup, /<title[\s>]/gi, 1).map(textOf);
+  const titles = [meta.get("og:title"), meta.get("twitter:title"), tabTitle]
+    .map(withoutShop)
+    .filter(Boolean);
+  const linked = readJsonLd(scripts).map((product) => ({
+    ...product,
+    name: withoutShop(product.name),
+  }));
+  const linkedName = ownProducts(linked, titles).find(({ name }) => name)?.name;
+  const heading = findHeading(
+    markup,
+    [...titles, linkedName].filter(Boolean),
+    withoutShop,
+  );
+
+  const labels = [heading.text, ...titles].filter(Boolean);
+  const marked = readMicrodata(markup, heading.places[0] ?? 0).map(
+    ({ names, ...product }) => ({
+      ...product,
+      name:
+        maxBy(names.map(withoutShop), (name) =>
+          likeness(name, labels[0] ?? name),
+        ) ?? "",
+    }),
+  );
+  const products = [linked, marked].flatMap((found) =>
+    ownProducts(found, labels),
+  );
+  return { tabTitle, titles, linkedName, heading, products };
+};
+
+const readPrice = (page, { heading, products }) => {
+  const offers = [
+    ...products.flatMap((product) => product.offers),
+    ...metaOffers(page.meta),
+  ];
+  let shown = [];
+  for (const anchor of heading.places.slice(0, 3)) {
+    if (!shown.some(({ sure }) => sure))
+      shown = readShownPrices(page.markup, anchor);
+  }
+  return choosePrice(page, offers, shown);
+};
+
+const chooseTitle = ({ titles, linkedName, heading, products }, priced) => {
+  // Some headings hold only the model or the brand, and some a paragraph.
+  const partial =
+    linkedName &&
+    Math.min(
+      shareIn(linkedName, heading.text),
+      shareIn(heading.text, linkedName),
+    ) < 0.3;
+  return [
+    heading.confirmed && !partial && heading.text,
+    linkedName,
+    priced && heading.text,
+    titles[0]?.split(" | ")[0],
+    heading.text,
+    products[0]?.name,
+  ].find(Boolean);
+};
+
+/** Any shop's page as `{ title, priceMinor, currency, imageUrl }`, or null if it turns the reader away. */
+export const readShop = (page) => {
+  const claims = readClaims(page);
+  const { tabTitle, heading, products } = claims;
+  const price = readPrice(page, claims);
+  const declared =
+    products.length > 0 || /product(?!\.group)/.test(page.meta.get("og:type"));
+  const offered = declared || (price && heading.confirmed);
+  if (!offered && isRefusal(page, [tabTitle, heading.text])) return null;
+
+  const title = chooseTitle(claims, price);
+  // A name of a word or two may be a brand's or a category's, whose state lists many prices.
+  const specific = title && (declared || title.split(" ").length > 2);
+  return {
+    ...(price ??
+      (specific &&
+        choosePrice(page, readScriptOffers(page.scripts, title), []))),
+    title,
+    imageUrl: choosePhoto(page, {
+      products,
+      anchor: heading.places[0] ?? 0,
+      title: title ?? "",
+    }),
+  };
+};
