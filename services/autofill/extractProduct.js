@@ -5,6 +5,8 @@ import { currencyClues } from "./page/currency";
 import { findElements, readMetaTags, splitPage } from "./page/markup";
 import { readShop } from "./page/shop";
 
+export const MAX_PAGE_SIZE = 8 * 1024 * 1024;
+
 const openPage = (html, address) => {
   const link = resolveLink(address) ?? undefined;
   const { markup, scripts } = splitPage(html);

@@ -2,16 +2,15 @@ import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import sniffEncoding from "html-encoding-sniffer";
 import { resolveLink } from "../../utils/links";
 import { download, withTimeLimit } from "./download";
-import { extractProduct } from "./extractProduct";
+import { extractProduct, MAX_PAGE_SIZE } from "./extractProduct";
 import { findElements } from "./page/markup";
 
-const MAX_PAGE_BYTES = 8 * 1024 * 1024;
 const MAX_FORWARDS = 2;
 
 const fetchPage = async (link, signal) => {
   const { bytes, contentType, url } = await download(link, {
     accept: "text/html,application/xhtml+xml,*/*;q=0.8",
-    maxBytes: MAX_PAGE_BYTES,
+    maxBytes: MAX_PAGE_SIZE,
     signal,
   });
   if (contentType && !/html/i.test(contentType))

@@ -11,8 +11,7 @@ const isTaxed = (gross, net) =>
   TAX_RATES.some((rate) => Math.abs(net * (1 + rate / 100) - gross) <= 1);
 
 export const priceOf = (figure, getClues, stated) => {
-  const currency =
-    toCurrency(stated) ?? currencyOf(figure.mark ?? stated, getClues);
+  const currency = stated ?? currencyOf(figure.mark, getClues);
   const priceMinor = toMinor(figure, currency);
   return priceMinor ? { priceMinor, currency } : undefined;
 };
@@ -34,46 +33,58 @@ const isLinked = (offer, url) =>
     .split("&")
     .every((pair) => url.search.slice(1).split("&").includes(pair));
 
-/** Settles on one price from those that a page declares in metadata and those that it shows. */
-export const choosePrice = ({ url, getClues }, offers, shown) => {
-  const best = shown.find(({ sure }) => sure);
-  const stated = offers.map(({ currency }) => currency).find(toCurrency);
-  const declared = offers.flatMap((offer) => {
-    const figure = figureOf(offer.amount);
-    if (!figure) return [];
-    const mark = figure.mark ?? best?.figure.mark;
-    const price = priceOf(
-      { ...figure, mark },
-      getClues,
-      toCurrency(offer.currency) ?? stated,
-    );
-    return price ? [{ price, figure, linked: isLinked(offer, url) }] : [];
-  });
-  const clues = () => [toCurrency(stated), ...getClues()].filter(Boolean);
-  if (!declared.length) return best && priceOf(best.figure, clues);
-
-  const { price, figure, linked } =
-    declared.find((entry) => entry.linked) ?? declared[0];
-  if (linked || !best) return price;
-
-  const minorOf = (entry) => toMinor(entry.figure, price.currency);
-  const seen = minorOf(best);
-  const sameMoney =
-    currencyOf(best.figure.mark, () => [price.currency]) === price.currency;
+/** The first declared price, unless what the page shows explains why it is not the one to pay. */
+const reconcile = (declared, shown, best) => {
+  const [{ price, figure }] = declared;
+  const { priceMinor, currency } = price;
   const sightings = shown.filter(
-    (entry) => minorOf(entry) === price.priceMinor,
+    (entry) => toMinor(entry.figure, currency) === priceMinor,
   );
   if (sightings.some(({ former, hidden }) => !former && !hidden)) return price;
-  const agreeing = declared.find((entry) => entry.price.priceMinor === seen);
-  if (agreeing) return agreeing.price;
 
+  const seen = toMinor(best.figure, currency);
+  const sameMoney = currencyOf(best.figure.mark, () => [currency]) === currency;
+  const alsoDeclared = declared.some(
+    (entry) => entry.price.priceMinor === seen,
+  );
   const superseded = sightings.some(
     ({ former, index }) => former && Math.abs(index - best.index) <= 6,
   );
   // Templates also print cents as whole units, and "19.990" for 19.99.
   const misprinted =
     !figure.fraction &&
-    [minorPerMajor(price.currency), 1000].includes(price.priceMinor / seen);
-  const outdated = superseded || misprinted || isTaxed(seen, price.priceMinor);
-  return sameMoney && outdated ? { ...price, priceMinor: seen } : price;
+    [minorPerMajor(currency), 1000].includes(priceMinor / seen);
+  const explained =
+    alsoDeclared || superseded || misprinted || isTaxed(seen, priceMinor);
+  return seen && sameMoney && explained
+    ? { priceMinor: seen, currency }
+    : price;
+};
+
+/** Settles on one price from those that a page declares in metadata and those that it shows. */
+export const choosePrice = ({ url, getClues }, offers, shown) => {
+  const best = shown.find(({ sure }) => sure);
+  const stated = offers
+    .map(({ currency }) => toCurrency(currency))
+    .find(Boolean);
+  const declared = offers.flatMap((offer) => {
+    const figure = figureOf(offer.amount);
+    const mark = figure?.mark ?? best?.figure.mark;
+    const price =
+      figure &&
+      priceOf(
+        { ...figure, mark },
+        getClues,
+        toCurrency(offer.currency) ?? stated,
+      );
+    return price ? [{ price, figure, linked: isLinked(offer, url) }] : [];
+  });
+  if (!declared.length) {
+    return best && priceOf(best.figure, stated ? () => [stated] : getClues);
+  }
+  const linked = declared.find((entry) => entry.linked);
+  return (
+    linked?.price ??
+    (best ? reconcile(declared, shown, best) : declared[0].price)
+  );
 };

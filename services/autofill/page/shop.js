@@ -23,9 +23,11 @@ const metaOffers = (meta) =>
   }));
 
 /** Those that the page is about: among several products, the one that has the page's name. */
-const ownProducts = (products, labels) => {
-  if (new Set(products.map(({ name }) => name).filter(Boolean)).size <= 1)
-    return products;
+const ownProducts = (found, labels) => {
+  const products = found.filter(
+    ({ name, offers }) => name || offers.some(({ amount }) => amount),
+  );
+  if (products.every(({ name }) => name === products[0].name)) return products;
   const match = ({ name }) =>
     Math.max(0, ...labels.map((label) => likeness(name, label)));
   const best = maxBy(products, match);

@@ -1,4 +1,4 @@
-import countBy from "lodash/countBy";
+import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import { MARK } from "./currency";
 import { readStretch, tidy } from "./markup";
@@ -111,9 +111,11 @@ export const readShownPrices = (markup, anchor) => {
     elementJudge(stretch.elements.find(({ at }) => at >= anchor)),
   );
 
-  // The same markup around many prices is a list of other products, and the product's own price comes before it.
-  const alike = countBy(found, "path");
-  const repeats = ({ path }) => alike[path] > 3;
+  // The same markup around many different prices is a list of other products, and the product's own price comes before it.
+  const alike = groupBy(found, "path");
+  const repeats = ({ path, figure }) =>
+    alike[path].length > 3 &&
+    alike[path].some((other) => other.figure.whole !== figure.whole);
   const list =
     found.find((price) => price.index > heading && repeats(price))?.index ??
     Infinity;

@@ -136,6 +136,11 @@ test.each([
     "another product's JSON-LD",
     shown("", jsonLd([lamp(usd(3), { name: "Spare bulb" }), lamp(usd(45.5))])),
   ],
+  [
+    "another product's microdata",
+    page(`<p itemtype="http://schema.org/Product"><b itemprop="name">Spare bulb</b><b itemprop="price">$3</b></p>
+    <div itemtype="http://schema.org/Product"><h1>Desk lamp</h1><b itemprop="price">$45.50</b></div>`),
+  ],
 ])("is not misled by %s", (_, html) => {
   expect(extractProduct(html, LINK).priceMinor).toBe(4550);
 });
