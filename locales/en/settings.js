@@ -1,1 +1,6 @@
-export default {};
+export default {
+  title: "Settings",
+  shopping: "Shopping",
+  currencyHint: "For new items. Saved ones keep theirs.",
+  defaultWait: "Default cooldown",
+};

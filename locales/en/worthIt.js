@@ -1,1 +1,73 @@
-export default {};
+export default {
+  title: "Worth it?",
+  questions: {
+    usage: {
+      ask: "How often would you use it?",
+      help: "For a gift, think of who gets it. A meal or a treat is just once.",
+      topic: "How often",
+      recap: {
+        daily: "Daily use",
+        weekly: "Weekly use",
+        monthly: "Monthly use",
+        rarely: "Rare use",
+      },
+    },
+    ownAlternative: {
+      ask: "Do you already have something that does the job?",
+      help: "Anything that would do counts, from the wardrobe to the fridge.",
+      topic: "Have something that does the job",
+      recap: {
+        true: "you have something similar",
+        false: "nothing else does the job",
+      },
+    },
+    affordable: {
+      ask: "Can you afford it right now?",
+      help: "Without borrowing, or touching money that is meant for something else.",
+      topic: "Can afford it",
+      recap: { true: "affordable", false: "not affordable" },
+    },
+    fullPriceStillWant: {
+      ask: "Would you still want it at full price?",
+      help: "With no sale, offer or deadline. If there is none, think of today's price.",
+      topic: "Want it with no discount",
+      recap: { true: "wanted at full price", false: "not at full price" },
+    },
+  },
+  answers: {
+    daily: "Daily",
+    weekly: "Weekly",
+    monthly: "Monthly",
+    rarely: "Rarely",
+    true: "Yes",
+    false: "No",
+  },
+  rarelyHelp: "A few times, or just once",
+  perUse: "About %{amount} a use over a year",
+  perUseTiny: "Under %{amount} a use over a year",
+  recentBuys: "You bought before in %{category}",
+
+  bands: {
+    low: "A loose fit for now",
+    middle: "Could go either way",
+    high: "A close fit for you",
+  },
+  score: "Worth-it score %{score}",
+  chip: "Worth-it %{score}",
+  outOf100: "Worth-it score %{score} out of 100",
+  notScored: "Not scored",
+  points: "%{points} of %{max}",
+  notAffordable: "Whatever the score, you said you can't afford it right now.",
+  whenStashed: "%{score} when you stashed it",
+  atFirst: "%{score} at first",
+  now: "%{score} now",
+  inTheEnd: "%{score} when you decided",
+  record: "Glad of %{glad} of %{answered} buys you scored %{min} to %{max}.",
+
+  invitation: "Four taps show how well it fits your life.",
+  answer: "Answer 4 questions",
+  answerAgain: "Answer again",
+  tapToChange: "Tap an answer to change it.",
+  changeHint: "Changes this answer",
+  frozen: "Answers can't change once an item is decided.",
+};
