@@ -1,0 +1,81 @@
+import { canUndo } from "../../rules/decision";
+import { extendedWait, isActive } from "../../rules/item";
+import Refusal from "../../rules/Refusal";
+import { localDay, toIso } from "../../utils/dates";
+import { t } from "../../utils/i18n";
+import { insert, update } from "../db/rows";
+import { countActive, readItem } from "../queries/items";
+import { readUndos } from "../queries/undos";
+import command from "./command";
+
+/** A command that does nothing, and gives false, unless its item is waiting or ready. */
+const activeItemCommand = (write) =>
+  command(async (db, { now }, id, choice) => {
+    const item = await readItem(db, { id });
+    if (!item || !isActive(item)) return false;
+    return (await write(db, now, item, choice)) !== false;
+  });
+
+const decide = async (db, now, item, outcome) => {
+  await update(db, "items", item.id, {
+    state: outcome,
+    decidedAt: toIso(now),
+    decidedOn: localDay(now),
+  });
+  await insert(db, "undos", {
+    itemId: item.id,
+    priorState: item.state,
+    savedSince: false,
+  });
+};
+
+const extend = (db, now, item, days) =>
+  update(db, "items", item.id, extendedWait(item, days, now));
+
+/** Takes the id and "bought" or "skipped". */
+export const decideItem = activeItemCommand(decide);
+
+/** Takes the id and a number of days. */
+export const extendWait = activeItemCommand(extend);
+
+const REMINDER_CHOICES = {
+  skip: (db, now, item) => decide(db, now, item, "skipped"),
+  buy: (db, now, item) => decide(db, now, item, "bought"),
+  wait: (db, now, item) => extend(db, now, item, 1),
+};
+
+/**
+ * Applies a notification's button. The system can deliver one press again, even after an Undo,
+ * so each due time's reminder acts once.
+ */
+export const actOnReminder = activeItemCommand(
+  async (db, now, item, { action, dueAt }) => {
+    if (dueAt !== item.dueAt || dueAt === item.actedDueAt) return false;
+    await update(db, "items", item.id, { actedDueAt: dueAt });
+    await REMINDER_CHOICES[action](db, now, item);
+  },
+);
+
+export const undoDecision = command(async (db, context, id) => {
+  const undo = (await readUndos(db)).find(({ itemId }) => itemId === id);
+  if (!undo) return;
+  if (!canUndo(undo, { ...context, activeCount: await countActive(db) })) {
+    throw new Refusal(t("decide.undoEnded"));
+  }
+  await db.runAsync("DELETE FROM undos WHERE itemId = ?", [id]);
+  await update(db, "items", id, {
+    state: undo.priorState,
+    decidedAt: null,
+    decidedOn: null,
+  });
+});
+
+/** A corrected answer keeps the day of the first, so it stays in that week's summary. */
+export const answerRegret = command((db, { now }, id, regret) =>
+  db.runAsync(
+    `UPDATE items SET regret = ?, regretOn = coalesce(regretOn, ?),
+       regretAskedAt = coalesce(regretAskedAt, ?)
+     WHERE id = ? AND state = 'bought'`,
+    [regret, localDay(now), toIso(now), id],
+  ),
+);

@@ -1,0 +1,127 @@
+import pick from "lodash/pick";
+import { isActive, withWait } from "../../rules/item";
+import { needsNewReflection, pickReflection } from "../../rules/reflection";
+import Refusal from "../../rules/Refusal";
+import { canChooseList, canChooseWait, hasRoom } from "../../rules/tier";
+import { scoreAnswers } from "../../rules/worthIt";
+import { localDay, toIso } from "../../utils/dates";
+import { t } from "../../utils/i18n";
+import { withLookups } from "../db/itemRow";
+import { insert, one, remove, update } from "../db/rows";
+import { countActive, readItem } from "../queries/items";
+import command from "./command";
+
+const CORRECTABLE = [
+  "title",
+  "priceMinor",
+  "currency",
+  "categoryId",
+  "reflectionNote",
+];
+const CHOSEN = ["imageUri", "sourceUrl", "listId", "cooldownMinutes"];
+
+const readCategory = (db, id) =>
+  one(db, "SELECT * FROM categories WHERE id = ?", [id]);
+
+const requireItem = async (db, id) => {
+  const item = await readItem(db, { id });
+  if (!item) throw new Refusal(t("item.deleted"));
+  return item;
+};
+
+/** Checks only the choices given, so that an untouched Pro wait or list outlives a lapse. */
+const checkTier = async (db, pro, { cooldownMinutes, listId }) => {
+  const list =
+    listId && (await one(db, "SELECT * FROM lists WHERE id = ?", [listId]));
+  if (
+    (cooldownMinutes && !canChooseWait(pro, cooldownMinutes)) ||
+    (list && !canChooseList(pro, list))
+  ) {
+    throw new Refusal(t("item.needsPro"));
+  }
+};
+
+/**
+ * Stashes `fields`: id, title, priceMinor, currency, imageUri, sourceUrl, categoryId, listId and
+ * cooldownMinutes. Gives "stashed", or "draft" when the free limit kept it as one.
+ */
+export const stashItem = command(async (db, { now, pro }, fields) => {
+  // The form owns the id, so a second tap on Save finds the first one's item.
+  if (await readItem(db, fields)) return "stashed";
+  await checkTier(db, pro, fields);
+  await remove(db, "drafts", fields.id);
+
+  if (!hasRoom(pro, await countActive(db))) {
+    await insert(db, "drafts", fields);
+    return "draft";
+  }
+
+  const stashedAt = toIso(now);
+  await insert(db, "items", {
+    ...withLookups(fields),
+    ...withWait(stashedAt, fields.cooldownMinutes, now),
+    stashedAt,
+    stashedOn: localDay(now),
+    reflectionQuestion: pickReflection(
+      fields,
+      await readCategory(db, fields.categoryId),
+    ),
+  });
+  await db.runAsync("UPDATE undos SET savedSince = 1");
+  return "stashed";
+});
+
+export const discardDraft = command((db, _, id) => remove(db, "drafts", id));
+
+/** Writes the fields of `wanted` that differ and that the item's state lets change. */
+export const changeItem = async (db, { now, pro }, item, wanted) => {
+  const allowed = isActive(item) ? [...CORRECTABLE, ...CHOSEN] : CORRECTABLE;
+  const changes = pick(
+    wanted,
+    allowed.filter((field) => wanted[field] !== item[field]),
+  );
+  await checkTier(db, pro, changes);
+
+  if (changes.cooldownMinutes) {
+    Object.assign(
+      changes,
+      withWait(item.stashedAt, changes.cooldownMinutes, now),
+    );
+  }
+  const after = { ...item, ...changes };
+  if (needsNewReflection(item, after)) {
+    changes.reflectionQuestion = pickReflection(
+      after,
+      await readCategory(db, after.categoryId),
+    );
+  }
+  await update(db, "items", item.id, withLookups(changes));
+};
+
+export const editItem = command(async (db, context, id, wanted) =>
+  changeItem(db, context, await requireItem(db, id), wanted),
+);
+
+/** A last keystroke may arrive after its item was deleted, which is no failure. */
+export const saveNote = command((db, _, id, note) =>
+  update(db, "items", id, { reflectionNote: note.trim() ? note : null }),
+);
+
+export const deleteItem = command((db, _, id) => remove(db, "items", id));
+
+/** `isFirstTake` stays true while the user corrects their first set of answers. */
+export const saveAnswers = command(
+  async (db, { now }, id, answers, { isFirstTake }) => {
+    const item = await requireItem(db, id);
+    if (!isActive(item)) throw new Refusal(t("worthIt.frozen"));
+    const score = scoreAnswers(answers);
+    await update(db, "items", id, {
+      answers,
+      worthItScore: score,
+      ...((isFirstTake || item.firstScore === null) && {
+        firstScore: score,
+        firstScoredOn: localDay(now),
+      }),
+    });
+  },
+);

@@ -1,0 +1,2 @@
+/** On a phone, one process owns the database. */
+export const claimDatabase = async () => {};

@@ -1,0 +1,22 @@
+import { seedDefaults } from "./defaults";
+import OpenError from "./OpenError";
+import { FIRST_SCHEMA } from "./schema";
+import { inTransaction } from "./transaction";
+
+/** Append only. A database's `user_version` is the number of these that it has had. */
+export const MIGRATIONS = [FIRST_SCHEMA];
+
+/** All pending steps share a transaction, so a failure leaves the file as it was. */
+export const migrate = async (db) => {
+  const { user_version: version } = await db.getFirstAsync(
+    "PRAGMA user_version",
+  );
+  if (version > MIGRATIONS.length) throw new OpenError("newer");
+  if (version === MIGRATIONS.length) return;
+
+  await inTransaction(db, async () => {
+    for (const step of MIGRATIONS.slice(version)) await db.execAsync(step);
+    await seedDefaults(db);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+};

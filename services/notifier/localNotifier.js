@@ -1,0 +1,71 @@
+import { nextWeeklyAt, WEEKLY_ID } from "../../rules/reminders";
+import { toIso } from "../../utils/dates";
+import clock from "../clock";
+
+/** The Notifier as a list in memory. Tests read it and fire it by hand, and the web version builds on it. */
+export const createLocalNotifier = () => {
+  const scheduled = new Map();
+  const shown = new Map();
+  let listener = null;
+  let unheard = null;
+
+  const notifier = {
+    status: "granted",
+    badge: 0,
+
+    permission: async () => notifier.status,
+    requestPermission: async () => notifier.status,
+    openSettings: null,
+
+    schedule: async (id, dueAt, content) => {
+      scheduled.set(id, { id, dueAt, ...content });
+    },
+    scheduleWeekly: (content) =>
+      notifier.schedule(WEEKLY_ID, toIso(nextWeeklyAt(clock.now())), content),
+    cancel: async (id) => {
+      scheduled.delete(id);
+    },
+    pending: async () => [...scheduled.values()],
+
+    delivered: async () => [...shown.values()],
+    dismiss: async (id) => {
+      shown.delete(id);
+    },
+    setBadge: async (count) => {
+      notifier.badge = count;
+    },
+
+    onResponse: (next) => {
+      listener = next;
+      if (unheard) next(unheard);
+      unheard = null;
+      return () => {
+        listener = null;
+      };
+    },
+
+    /** Delivers the entries whose time has come, and returns them. */
+    fireDue: () => {
+      const due = [...scheduled.values()].filter(
+        ({ dueAt }) => Date.parse(dueAt) <= clock.now(),
+      );
+      for (const entry of due) {
+        scheduled.delete(entry.id);
+        shown.set(entry.id, entry);
+        if (entry.id === WEEKLY_ID) {
+          notifier.scheduleWeekly({ title: entry.title, body: entry.body });
+        }
+      }
+      return due;
+    },
+
+    /** Taps an entry, or one of its buttons. With the app closed, the tap waits for its launch. */
+    press: ({ id, dueAt }, action = null) => {
+      shown.delete(id);
+      const response = { id, dueAt, action, deliveredAt: Date.parse(dueAt) };
+      if (listener) listener(response);
+      else unheard = response;
+    },
+  };
+  return notifier;
+};

@@ -1,0 +1,17 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+// Resolved on each use, because iOS moves the app's folder on update.
+const folder = () => new Directory(Paths.document, "photos");
+
+/** Moves a temporary image into the photo folder. */
+export const keepFile = async (temporaryUri, name) => {
+  folder().create({ idempotent: true });
+  await new File(temporaryUri).move(new File(folder(), name));
+};
+
+export const fileUri = async (name) => new File(folder(), name).uri;
+
+export const deleteFile = async (name) => {
+  const file = new File(folder(), name);
+  if (file.exists) file.delete();
+};
