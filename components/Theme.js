@@ -1,0 +1,40 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { darkPalette, lightPalette } from "../utils/palette";
+
+export const FONT_FILES = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};
+export const FONTS = {
+  regular: "Inter_400Regular",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+};
+
+export const RADIUS = { card: 16, button: 12, chip: 8, dialog: 20 };
+export const GUTTER = 16;
+export const GAP = 12;
+export const TOUCH = 48;
+/** Centres content on tablets and wide windows. */
+export const COLUMN = { width: "100%", maxWidth: 640, alignSelf: "center" };
+
+const themed = (base, palette) => ({
+  ...base,
+  colors: {
+    ...base.colors,
+    ...palette,
+    primary: palette.green,
+    background: palette.page,
+    surface: palette.card,
+    onSurface: palette.ink,
+  },
+});
+
+export const THEMES = {
+  light: themed(MD3LightTheme, lightPalette),
+  dark: themed(MD3DarkTheme, darkPalette),
+};

@@ -1,0 +1,41 @@
+import { useEffect } from "react";
+import { WEEKLY_ID } from "../../rules/reminders";
+import { actOnReminder } from "../../services/commands/decisions";
+import { feel } from "../../services/haptics";
+import Notifier from "../../services/notifier";
+import { addDays, localDay, mondayOf } from "../../utils/dates";
+import { attempt } from "../store/notices";
+import { goHome, openScreen } from "./routes";
+
+const OUTCOMES = { skip: "skipped", buy: "bought" };
+
+const destinationOf = async ({ id, dueAt, action, deliveredAt }) => {
+  if (id === WEEKLY_ID) {
+    return [
+      "WeeklySummary",
+      { week: addDays(mondayOf(localDay(deliveredAt)), -7) },
+    ];
+  }
+  const applied =
+    action && (await attempt(actOnReminder(id, { action, dueAt })))?.value;
+  if (applied && OUTCOMES[action]) feel(OUTCOMES[action]);
+  return [
+    "Decide",
+    applied && action === "wait" ? { id, waited: "1" } : { id },
+  ];
+};
+
+/** Follows taps on notifications, with Stash behind the screen that each opens. */
+const useReminderLinks = () => {
+  useEffect(
+    () =>
+      Notifier.onResponse(async (response) => {
+        const destination = await destinationOf(response);
+        goHome();
+        openScreen(...destination);
+      }),
+    [],
+  );
+};
+
+export default useReminderLinks;

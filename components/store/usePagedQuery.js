@@ -1,0 +1,28 @@
+import { useFocusEffect } from "expo-router";
+import { useMemo, useState } from "react";
+import { createPager } from "../../services/pager";
+
+/**
+ * Like `useQuery`, for a query that takes `limit` and `offset`. Gives `{ rows, loadMore }`.
+ * Rows from earlier `args` stay until the new ones arrive, but never rows of another query.
+ */
+const usePagedQuery = (query, args = {}) => {
+  const [result, setResult] = useState({});
+  const key = JSON.stringify(args);
+  const pager = useMemo(
+    () =>
+      createPager(query, JSON.parse(key), (next) =>
+        setResult({ ...next, query }),
+      ),
+    [query, key],
+  );
+  useFocusEffect(pager.start);
+
+  if (result.error) throw result.error;
+  return {
+    rows: result.query === query ? result.data : undefined,
+    loadMore: pager.loadMore,
+  };
+};
+
+export default usePagedQuery;

@@ -1,0 +1,29 @@
+import { useFocusEffect } from "expo-router";
+import isEqual from "lodash/isEqual";
+import { useCallback, useState } from "react";
+import { watch } from "../../services/live";
+
+/**
+ * The result of `query(db, args)`, kept current while the screen is in front, and undefined
+ * until it arrives. When `args` change, the last result stays until the next replaces it.
+ */
+const useQuery = (query, args = {}) => {
+  const [result, setResult] = useState({});
+  const key = JSON.stringify(args);
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        watch(
+          (db) => query(db, JSON.parse(key)),
+          (next) => setResult((last) => (isEqual(last, next) ? last : next)),
+        ),
+      [query, key],
+    ),
+  );
+
+  if (result.error) throw result.error;
+  return result.data;
+};
+
+export default useQuery;

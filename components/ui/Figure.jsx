@@ -1,0 +1,30 @@
+import { useWindowDimensions } from "react-native";
+import { COLUMN, GUTTER } from "../Theme";
+import { textSize, useFontScale } from "./platform";
+import Text from "./Text";
+
+const FULL_SIZE = 40;
+const DIGIT_WIDTH = 0.62;
+
+/** A headline amount in a card. It shrinks to stay on one line, since a broken number misleads. */
+const Figure = ({ children, fitTo = children, ...props }) => {
+  const room =
+    Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 4 * GUTTER;
+  const size = Math.min(
+    FULL_SIZE,
+    room / (fitTo.length * DIGIT_WIDTH * useFontScale()),
+  );
+  return (
+    <Text
+      variant="figure"
+      tone="green"
+      amount
+      style={{ fontSize: textSize(size), lineHeight: textSize(size * 1.2) }}
+      {...props}
+    >
+      {children}
+    </Text>
+  );
+};
+
+export default Figure;

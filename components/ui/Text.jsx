@@ -1,0 +1,50 @@
+import { StyleSheet, Text as NativeText } from "react-native";
+import { useTheme } from "react-native-paper";
+import { FONTS } from "../Theme";
+import { textSize } from "./platform";
+
+/** `variant` is a key of the styles below, `tone` a palette colour, and `amount` gives tabular figures. */
+const Text = ({
+  variant = "body",
+  tone = "ink",
+  weight,
+  amount,
+  center,
+  style,
+  ...props
+}) => {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      style={[
+        styles[variant],
+        { color: colors[tone] },
+        weight && { fontFamily: FONTS[weight] },
+        amount && styles.amount,
+        center && styles.center,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const type = (size, lineHeight, weight) => ({
+  fontSize: textSize(size),
+  lineHeight: textSize(lineHeight),
+  fontFamily: FONTS[weight],
+  maxWidth: "100%",
+});
+
+const styles = StyleSheet.create({
+  caption: type(12, 16, "regular"),
+  small: type(14, 20, "regular"),
+  body: type(16, 22, "regular"),
+  title: type(18, 24, "semibold"),
+  heading: type(22, 28, "bold"),
+  figure: type(40, 48, "bold"),
+  amount: { fontVariant: ["tabular-nums"] },
+  center: { textAlign: "center" },
+});
+
+export default Text;

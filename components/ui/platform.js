@@ -1,0 +1,22 @@
+import { AccessibilityInfo, useWindowDimensions } from "react-native";
+
+/** A font size or line height that follows the user's text size. */
+export const textSize = (points) => points;
+
+export const useFontScale = () => useWindowDimensions().fontScale;
+
+/** Moves screen-reader focus to a view. */
+export const moveFocusTo = (view) =>
+  AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+
+export const announce = (message) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+    queue: true,
+  });
+
+/** Props that give a control a description, read after its label. */
+export const describedAs = (text) => ({ accessibilityHint: text });
+
+/** Props that let a keyboard reach a scrolling area, or press a control that is not a button. */
+export const keyboardScroll = {};
+export const keyboardPress = () => ({});

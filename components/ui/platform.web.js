@@ -1,0 +1,31 @@
+const ROOT_SIZE = 16;
+
+export const textSize = (points) => `${points / ROOT_SIZE}rem`;
+
+export const useFontScale = () =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_SIZE;
+
+export const moveFocusTo = (element) => {
+  element.tabIndex = -1;
+  element.style.outline = "none";
+  element.focus();
+};
+
+// Browsers read out `role="alert"` by themselves.
+export const announce = () => {};
+
+// react-native-web passes no description through, so it is set on the element.
+export const describedAs = (text) => ({
+  ref: (element) => element?.setAttribute("aria-description", text ?? ""),
+});
+
+export const keyboardScroll = { tabIndex: 0 };
+
+// react-native-web takes Space for buttons only, and people expect it on radios and tabs too.
+export const keyboardPress = (onPress) => ({
+  onKeyDown: (event) => {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    onPress?.();
+  },
+});

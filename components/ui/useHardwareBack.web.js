@@ -1,0 +1,4 @@
+// A browser's Back belongs to its history.
+const useHardwareBack = () => {};
+
+export default useHardwareBack;
