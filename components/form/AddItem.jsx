@@ -1,0 +1,85 @@
+import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
+import { useRef, useState } from "react";
+import { otherCategory } from "../../rules/categories";
+import { toItemFields } from "../../rules/itemForm";
+import { stashItem } from "../../services/commands/items";
+import { read } from "../../services/db/connection";
+import { deviceLocale } from "../../services/locale";
+import { findByLink } from "../../services/queries/items";
+import { t } from "../../utils/i18n";
+import { attempt } from "../store/notices";
+import useOverview from "../store/useOverview";
+import DuplicateDialog from "./DuplicateDialog";
+import ItemForm from "./ItemForm";
+import LimitDialog from "./LimitDialog";
+
+const useBlankItem = () => {
+  const { currency, defaultCooldownMinutes } = useOverview("settings");
+  return {
+    title: "",
+    priceMinor: null,
+    currency,
+    imageUri: null,
+    sourceUrl: null,
+    categoryId: otherCategory(useOverview("categories")).id,
+    listId: useOverview("lists").find(({ isDefault }) => isDefault).id,
+    cooldownMinutes: defaultCooldownMinutes,
+  };
+};
+
+const AddItem = ({ draftId }) => {
+  const blank = useBlankItem();
+  const drafts = useOverview("drafts");
+  const [item] = useState(
+    () =>
+      drafts.find(({ id }) => id === draftId) ?? { ...blank, id: randomUUID() },
+  );
+  const [twin, setTwin] = useState(null);
+  const [isAtLimit, setAtLimit] = useState(false);
+  const form = useRef(null);
+  const acceptedLink = useRef(null);
+
+  const stash = async (values, { resetForm }) => {
+    const fields = { ...toItemFields(values, deviceLocale()), id: item.id };
+    const url = fields.sourceUrl;
+    if (url && url !== acceptedLink.current) {
+      const found = await read((db) => findByLink(db, { url }));
+      if (found) return setTwin({ ...found, url });
+    }
+    const outcome = await stashItem(fields);
+    // Stashed or kept as a draft, nothing in the form is unsaved now.
+    resetForm({ values, isSubmitting: true });
+    if (outcome === "draft") return setAtLimit(true);
+    router.replace({
+      pathname: "/screens/WorthIt",
+      params: { id: item.id, justSaved: "1" },
+    });
+  };
+
+  const saveAnyway = () => {
+    acceptedLink.current = twin.url;
+    setTwin(null);
+    form.current.submitForm();
+  };
+
+  return (
+    <ItemForm
+      title={t("form.addTitle")}
+      item={item}
+      formRef={form}
+      onSubmit={(...args) => attempt(stash(...args))}
+    >
+      {twin && (
+        <DuplicateDialog
+          twin={twin}
+          onConfirm={saveAnyway}
+          onDismiss={() => setTwin(null)}
+        />
+      )}
+      {isAtLimit && <LimitDialog onDismiss={() => setAtLimit(false)} />}
+    </ItemForm>
+  );
+};
+
+export default AddItem;

@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { FREE_LIMIT } from "../../rules/tier";
+import { t } from "../../utils/i18n";
+import { openScreen } from "../shell/routes";
+import Screen from "../shell/Screen";
+import useOverview from "../store/useOverview";
+import { GAP, GUTTER, RADIUS } from "../Theme";
+import Button from "../ui/Button";
+import Tabs from "../ui/Tabs";
+import Drafts from "./Drafts";
+import HistoryFilters from "./HistoryFilters";
+import MoneyKept from "./MoneyKept";
+import NotificationBanner from "./NotificationBanner";
+import StashEmpty from "./StashEmpty";
+import StashList from "./StashList";
+
+const StashScreen = () => {
+  const counts = useOverview("counts");
+  const pro = useOverview("pro");
+  const [tab, setTab] = useState("waiting");
+  const [historyFilters, setHistoryFilters] = useState({
+    search: "",
+    outcome: null,
+  });
+
+  const tabs = [
+    { value: "waiting", label: t("stash.tabs.waiting") },
+    {
+      value: "ready",
+      label: t("stash.tabs.ready"),
+      badge: counts.ready,
+      // Regret prompts don't count as ready, so they get a mark and no number.
+      dot: counts.prompts > 0,
+      hint: t("stash.readyHint", { count: counts.ready }),
+    },
+    { value: "history", label: t("stash.tabs.history") },
+  ];
+
+  return (
+    <Screen
+      tab
+      fixed
+      title={t("stash.title")}
+      right={
+        pro
+          ? null
+          : t("stash.counter", { used: counts.active, limit: FREE_LIMIT })
+      }
+    >
+      <StashList
+        tab={tab}
+        filters={tab === "history" ? historyFilters : {}}
+        header={
+          <>
+            <MoneyKept />
+            <NotificationBanner />
+            <Tabs tabs={tabs} value={tab} onChange={setTab} />
+            {tab === "history" && counts.decided > 0 && (
+              <HistoryFilters
+                filters={historyFilters}
+                onChange={setHistoryFilters}
+              />
+            )}
+          </>
+        }
+        empty={<StashEmpty tab={tab} onShowReady={() => setTab("ready")} />}
+        footer={
+          <View style={styles.footer}>{tab === "waiting" && <Drafts />}</View>
+        }
+      />
+      <Button
+        icon="add"
+        label={t("common.add")}
+        onPress={() => openScreen("ItemForm")}
+        style={styles.add}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the Add button.
+  footer: { paddingTop: GAP, paddingBottom: 72 },
+  add: {
+    position: "absolute",
+    right: GUTTER,
+    bottom: GUTTER,
+    minHeight: 52,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.card,
+    boxShadow: "0 2px 8px rgba(0, 0, 0, 0.25)",
+  },
+});
+
+export default StashScreen;
