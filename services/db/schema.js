@@ -17,11 +17,26 @@ const PURCHASE = `
   listId TEXT REFERENCES lists,
   ${WAIT}`;
 
-const tally = (row, sign) => `
-  INSERT INTO totals VALUES (${row}.state, ${row}.currency,
-    ${sign}coalesce(${row}.priceMinor, 0), ${sign}1, ${sign}(${row}.priceMinor IS NULL))
+const SUMS = `
+  currency TEXT NOT NULL,
+  minor INTEGER NOT NULL,
+  count INTEGER NOT NULL,
+  unpriced INTEGER NOT NULL`;
+
+const addTo = (table, key, row, sign, when = "true") => `
+  INSERT INTO ${table} SELECT ${key}, ${row}.currency,
+    ${sign}coalesce(${row}.priceMinor, 0), ${sign}1, ${sign}(${row}.priceMinor IS NULL)
+  WHERE ${when}
   ON CONFLICT DO UPDATE SET minor = minor + excluded.minor,
     count = count + excluded.count, unpriced = unpriced + excluded.unpriced;`;
+
+const tally = (row, sign) => `
+  ${addTo("totals", `${row}.state`, row, sign)}
+  ${addTo("dayTotals", `${row}.stashedOn, 'stashed'`, row, sign)}
+  ${addTo("dayTotals", `${row}.decidedOn, ${row}.state`, row, sign, `${row}.decidedOn IS NOT NULL`)}`;
+
+const UNTALLY = `${tally("old", "-")}
+  DELETE FROM dayTotals WHERE day IN (old.stashedOn, old.decidedOn) AND count = 0;`;
 
 const LOOSEN_PHOTO = `
   WHEN old.imageUri IS NOT NULL BEGIN
@@ -94,21 +109,26 @@ CREATE INDEX buysUnanswered ON items (regretAskedAt, decidedAt)
   WHERE state = 'bought' AND regret IS NULL;
 CREATE INDEX regretsByCategory ON items (categoryId, regret) WHERE regret IS NOT NULL;
 CREATE INDEX regretsByScore ON items (worthItScore, regret) WHERE regret IS NOT NULL;
+CREATE INDEX regretsByPrice ON items (currency, priceMinor, regret) WHERE regret IS NOT NULL;
 CREATE INDEX regretsByDay ON items (regretOn) WHERE regretOn IS NOT NULL;
 ${photoTracking("items")}
 
 CREATE TABLE totals (
   state TEXT NOT NULL,
-  currency TEXT NOT NULL,
-  minor INTEGER NOT NULL,
-  count INTEGER NOT NULL,
-  unpriced INTEGER NOT NULL,
+  ${SUMS},
   PRIMARY KEY (state, currency)
 ) STRICT, WITHOUT ROWID;
+CREATE TABLE dayTotals (
+  day TEXT NOT NULL,
+  event TEXT NOT NULL,
+  ${SUMS},
+  PRIMARY KEY (day, event, currency)
+) STRICT, WITHOUT ROWID;
 CREATE TRIGGER itemAdded AFTER INSERT ON items BEGIN ${tally("new", "+")} END;
-CREATE TRIGGER itemDeleted AFTER DELETE ON items BEGIN ${tally("old", "-")} END;
-CREATE TRIGGER itemChanged AFTER UPDATE OF state, currency, priceMinor ON items
-  BEGIN ${tally("old", "-")} ${tally("new", "+")} END;
+CREATE TRIGGER itemDeleted AFTER DELETE ON items BEGIN ${UNTALLY} END;
+CREATE TRIGGER itemChanged
+  AFTER UPDATE OF state, currency, priceMinor, stashedOn, decidedOn ON items
+  BEGIN ${UNTALLY} ${tally("new", "+")} END;
 
 CREATE TABLE undos (
   itemId TEXT PRIMARY KEY REFERENCES items ON DELETE CASCADE,

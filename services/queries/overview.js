@@ -18,7 +18,7 @@ const AGENDA = `SELECT
   (SELECT min(dueAt) FROM items WHERE state = 'waiting') AS nextDueAt,
   (SELECT min(decidedAt) ${UNANSWERED} AND regretAskedAt IS NULL) AS oldestUnaskedBuyAt,
   (SELECT count(*) ${UNANSWERED} AND regretAskedAt IS NOT NULL) AS prompts,
-  (SELECT min(stashedOn) FROM items) AS firstDay`;
+  (SELECT min(day) FROM dayTotals) AS firstDay`;
 
 /** What most screens need. Its cost does not grow with the history. */
 export const readOverview = async (db, { now, pro }) => {
