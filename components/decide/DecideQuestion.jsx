@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { StyleSheet } from "react-native";
 import { decideItem } from "../../services/commands/decisions";
 import { categoryName, priceOf, timeLeft } from "../../services/format";
@@ -23,7 +24,8 @@ import DecideCard from "./DecideCard";
 /** Give it the item's id as `key`, so that each item's buttons start locked against a double tap. */
 const DecideQuestion = ({ item, record, frame, onWaited }) => {
   const now = useNow();
-  const locked = useTapGuard();
+  // Also after coming back from a screen whose button was in the same place.
+  const locked = useTapGuard(useIsFocused());
   const isCramped = useIsCramped();
   const category = useCategory(item.categoryId);
   const offerExtension = useExtendMenu(onWaited);

@@ -25,7 +25,6 @@ const useActionMenu = () => {
           destructiveColor: colors.red,
           userInterfaceStyle: dark ? "dark" : "light",
           useModal: true,
-          autoFocus: true,
           titleTextStyle: { ...font, color: colors.muted },
           textStyle: { ...font, color: colors.ink },
           containerStyle: {

@@ -5,7 +5,7 @@ import {
   renderRouter,
   screen,
 } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { ActionSheetIOS, AppState, Platform } from "react-native";
 import { useNotices } from "../../components/store/notices";
 import { closeDatabase } from "../../services/db/connection";
 import { drain } from "./time";
@@ -106,3 +106,16 @@ export const addItem = async (name, price = "") => {
 export const see = (text) =>
   expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 export const seeNo = (text) => expect(screen.queryByText(text)).toBeNull();
+
+let iosSheet;
+ActionSheetIOS.showActionSheetWithOptions = ({ options }, onSelect) => {
+  iosSheet = { options, onSelect };
+};
+
+/** Picks from the open action sheet, which on iOS is the system's own. */
+export const pickFromMenu = async (label) => {
+  if (Platform.OS !== "ios") return tap(label);
+  expect(iosSheet.options).toContain(label);
+  await act(async () => iosSheet.onSelect(iosSheet.options.indexOf(label)));
+  await wait();
+};
