@@ -1,1 +1,4 @@
 import "expo-router/entry";
+import { syncInBackground } from "./services/background";
+
+syncInBackground();

@@ -7,9 +7,10 @@ import { syncNotifications } from "./notifier/syncNotifications";
 import { sweepPhotos } from "./photos";
 import report from "./report";
 import { settle } from "./settle";
+import { syncWidget } from "./widget";
 
 // Each takes the overview and is idempotent, so one that fails is made good by the next sync.
-const EFFECTS = [syncNotifications, sweepPhotos];
+const EFFECTS = [syncNotifications, syncWidget, sweepPhotos];
 
 const runners = EFFECTS.map((effect) =>
   coalesce(() => effect(overviewStore.getState()).catch(report)),

@@ -8,6 +8,7 @@ import { resetNotifier } from "./doubles/notifier";
 import { resetSqlite } from "./doubles/sqlite";
 import { resetPro } from "./pro";
 import { drain, START } from "./time";
+import { nativeWidget } from "./widget";
 
 jest.mock("../../node_modules/expo-sqlite/build/ExpoSQLite", () =>
   require("./doubles/sqlite"),
@@ -61,6 +62,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 jest.mock("../../services/notifier", () => require("./doubles/notifier"));
+// jest-expo poses as Expo Go, and the tests stand for a full build.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+  ...jest.requireActual("expo/src/environment/ExpoGo"),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
+jest.mock("expo-widgets", () => require("./doubles/iosWidget"));
+jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () =>
+  require("./doubles/androidWidget"),
+);
 // The same test store as on web.
 jest.mock("../../services/billing/store", () =>
   require("../../services/billing/store.web"),
@@ -72,6 +82,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: START });
   jest.clearAllMocks();
   resetNotifier();
+  nativeWidget.reset();
   await resetPro();
 });
 

@@ -1,0 +1,2 @@
+/** Nothing runs once the tab is closed. */
+export const syncInBackground = () => {};
