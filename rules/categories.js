@@ -1,3 +1,5 @@
+export const MAX_NAME_LENGTH = 40;
+
 /** Built-in categories by key. Their stored names identify them, since ids differ between devices. */
 export const BUILT_IN_CATEGORIES = {
   clothing: "Clothing",

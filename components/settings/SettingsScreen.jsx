@@ -4,8 +4,12 @@ import Screen from "../shell/Screen";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
 import Section from "../ui/Section";
+import CategorySection from "./CategorySection";
 import CurrencyRow from "./CurrencyRow";
+import DataSection from "./DataSection";
 import DefaultWaitRow from "./DefaultWaitRow";
+import NotificationSection from "./NotificationSection";
+import ThemeSection from "./ThemeSection";
 
 const SettingsScreen = () => {
   const settings = useOverview("settings");
@@ -19,6 +23,10 @@ const SettingsScreen = () => {
         />
         <DefaultWaitRow />
       </Section>
+      <NotificationSection />
+      <CategorySection />
+      <ThemeSection />
+      <DataSection />
     </Screen>
   );
 };

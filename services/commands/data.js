@@ -1,0 +1,107 @@
+import chunk from "lodash/chunk";
+import { countRecords } from "../../rules/export/readExport";
+import { TABLE_FIELDS } from "../../rules/export/records";
+import { WEEKLY_ID } from "../../rules/reminders";
+import { read } from "../db/connection";
+import { seedDefaults } from "../db/defaults";
+import { withLookups } from "../db/itemRow";
+import { all, LIST, update } from "../db/rows";
+import { emptyCache } from "../export/files";
+import { clearFlags } from "../flags";
+import Notifier from "../notifier";
+import report from "../report";
+import { syncEffects } from "../sync";
+import command from "./command";
+
+const ROWS_PER_WRITE = 500;
+
+// A table comes before those that it points to. Triggers list the photos for the next sweep.
+const ERASE = [
+  "drafts",
+  ...Object.keys(TABLE_FIELDS).reverse(),
+  "totals",
+  "settings",
+]
+  .map((table) => `DELETE FROM ${table};`)
+  .join("");
+
+const startAfresh = async (db) => {
+  await db.execAsync(ERASE);
+  await seedDefaults(db);
+};
+
+/** One statement for many records, since each call into SQLite costs more than a row does. */
+const insertMany = (db, table, records) => {
+  const columns = Object.keys(records[0]);
+  return db.runAsync(
+    `INSERT INTO ${table} (${columns})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`,
+    [
+      JSON.stringify(
+        records.map((record) => columns.map((column) => record[column])),
+      ),
+    ],
+  );
+};
+
+/** A fresh database's built-in categories and default list stay only where the file has none. */
+const makeWayFor = async (db, { categories, lists }) => {
+  const builtIn = categories
+    .filter((category) => category.builtIn)
+    .map(({ name }) => name);
+  await db.runAsync(`DELETE FROM categories WHERE name IN ${LIST}`, [
+    JSON.stringify(builtIn),
+  ]);
+  if (lists.some((list) => list.isDefault))
+    await db.execAsync("DELETE FROM lists");
+};
+
+/** Replaces everything with `data`, which `readExport` has checked. */
+export const replaceData = command(async (db, _, data, onProgress) => {
+  // A file can name only a photo that an item here already has, and so never an outside path.
+  const rows = await all(
+    db,
+    "SELECT imageUri FROM items WHERE imageUri IS NOT NULL",
+  );
+  const photos = new Set(rows.map(({ imageUri }) => imageUri));
+  const toItemRow = (item) =>
+    withLookups({
+      ...item,
+      imageUri: photos.has(item.imageUri) ? item.imageUri : null,
+    });
+
+  await startAfresh(db);
+  await makeWayFor(db, data);
+
+  let done = 0;
+  for (const table in TABLE_FIELDS) {
+    for (const records of chunk(data[table], ROWS_PER_WRITE)) {
+      await insertMany(
+        db,
+        table,
+        table === "items" ? records.map(toItemRow) : records,
+      );
+      onProgress?.((done += records.length) / countRecords(data));
+    }
+  }
+  await update(db, "settings", 1, { ...data.settings, onboarded: true });
+});
+
+const eraseRecords = command(startAfresh);
+
+// None of these can bring the records back, so a failure in one must not stop the others.
+const CLEAN_UPS = [
+  syncEffects,
+  clearFlags,
+  emptyCache,
+  () => Notifier.dismiss(WEEKLY_ID),
+  () => read((db) => db.execAsync("VACUUM")),
+];
+
+/** Leaves the app as on its first launch, except that Pro stays. */
+export const deleteAllData = async () => {
+  await eraseRecords();
+  await Promise.all(
+    CLEAN_UPS.map((step) => Promise.resolve().then(step).catch(report)),
+  );
+};

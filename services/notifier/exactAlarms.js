@@ -1,0 +1,2 @@
+/** Only Android makes punctual reminders a setting of their own. */
+export const openExactAlarmSetting = null;
