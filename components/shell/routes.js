@@ -4,7 +4,8 @@ import { router } from "expo-router";
 export const openScreen = (name, params) =>
   router.navigate({ pathname: `/screens/${name}`, params });
 
-export const goHome = () => router.dismissTo("/");
+/** Goes to Stash, from another tab too, and closes every screen above it. */
+export const goHome = () => (router.canDismiss() ? router.dismissTo("/") : router.navigate("/"));
 
 /** A screen opened by a link may have nothing behind it. */
 export const goBack = () =>

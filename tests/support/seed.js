@@ -1,5 +1,6 @@
 // Writes items straight into a database (a better-sqlite3 handle), for tests and benchmarks.
 const { randomUUID } = require("node:crypto");
+const deburr = require("lodash/deburr");
 const moment = require("moment");
 
 const DAY = 86_400_000;
@@ -64,7 +65,7 @@ const toRow = (brief, { now, categoryIds, listId }) => {
     reflectionQuestion: "What will you stop wearing if you buy this?",
     ...given,
     title,
-    searchText: title.toLowerCase(),
+    searchText: deburr(title).toLowerCase(),
     state,
     cooldownMinutes: Math.round(days * 1440),
     stashedAt: iso(stashedAt),
