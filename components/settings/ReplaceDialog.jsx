@@ -3,7 +3,7 @@ import { replaceData } from "../../services/commands/data";
 import { t } from "../../utils/i18n";
 import { attempt, showNotice } from "../store/notices";
 import useOverview from "../store/useOverview";
-import ConfirmDialog from "../ui/ConfirmDialog";
+import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import Text from "../ui/Text";
 import useProgress from "./useProgress";
@@ -28,25 +28,27 @@ const ReplaceDialog = ({ data, onDismiss }) => {
         showNotice(t("settings.restore.done", { count: data.items.length }));
     });
 
-  if (share !== null) {
-    const label = t("settings.restore.working");
-    return (
-      <Dialog title={label} onDismiss={noop}>
-        <WorkProgress label={label} share={share} />
-      </Dialog>
-    );
-  }
+  const isWorking = share !== null;
   return (
-    <ConfirmDialog
-      danger
+    <Dialog
       title={t("settings.restore.title")}
       message={t("settings.restore.holds", { parts: describe(data) })}
-      confirmLabel={t("settings.restore.confirm")}
-      onConfirm={replace}
-      onDismiss={onDismiss}
+      onDismiss={isWorking ? noop : onDismiss}
     >
       <Text>{t("settings.restore.replaces", { count: active + decided })}</Text>
-    </ConfirmDialog>
+      {isWorking ? (
+        <WorkProgress label={t("settings.restore.working")} share={share} />
+      ) : (
+        <>
+          <Button
+            kind="danger"
+            label={t("settings.restore.confirm")}
+            onPress={replace}
+          />
+          <Button kind="text" label={t("common.cancel")} onPress={onDismiss} />
+        </>
+      )}
+    </Dialog>
   );
 };
 

@@ -89,7 +89,8 @@ export default {
     cutShort: "The file is cut short or damaged: it isn't complete JSON.",
     newer:
       "The file is from a newer version of Cooldown. Update the app to restore it.",
-    missing: "The file has no “%{part}”, so it isn't a complete export.",
+    missing:
+      "The file's “%{part}” is missing or wrong, so it isn't a complete export.",
     notRecord: "%{record} is not a record.",
     badField: "%{record} has a missing or wrong “%{field}”.",
     repeated: "%{record} has the same “%{field}” as an earlier one.",

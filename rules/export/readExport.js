@@ -43,8 +43,9 @@ const readRecord = (fields, given, known, name) => {
 };
 
 const checkOutline = (file) => {
-  if (!Number.isInteger(file?.format) || file.format < 1) refuse("notExport");
-  if (file.format > EXPORT_FORMAT) refuse("newer");
+  if (file?.format > EXPORT_FORMAT) refuse("newer");
+  if (!file?.items && !file?.format) refuse("notExport");
+  if (file.format !== EXPORT_FORMAT) refuse("missing", { part: "format" });
   for (const table in TABLE_FIELDS) {
     if (!Array.isArray(file[table])) refuse("missing", { part: table });
   }

@@ -38,18 +38,21 @@ export const text = (max) =>
 export const line = (max) => (value) =>
   typeof value === "string" ? text(max)(tidyLine(value) || null) : undefined;
 
+const dayText = matching(/^\d{4}-\d\d-\d\d$/);
+
 // Date.parse alone takes 30 February for a day in March.
 export const day = when((value) => {
-  const time = matching(/^\d{4}-\d\d-\d\d$/)(value) && Date.parse(value);
+  const time = dayText(value) && Date.parse(value);
   return Number.isFinite(time) && toIso(time).startsWith(value);
 });
 
-const isoText = matching(
-  /^[12]\d{3}.{6}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/,
-);
+const INSTANT =
+  /^([12].{9})[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))$/;
 
 /** Any zone is taken. The database compares instants as text, so they are stored in one form. */
 export const instant = (value) => {
-  const time = isoText(value) && day(value.slice(0, 10)) && Date.parse(value);
+  const [, date, clock, hours = "+00", minutes = "00"] =
+    (typeof value === "string" && value.match(INSTANT)) || [];
+  const time = day(date) && Date.parse(`${date}T${clock}${hours}:${minutes}`);
   return Number.isFinite(time) ? toIso(time) : undefined;
 };

@@ -5,7 +5,7 @@ import { WEEKLY_ID } from "../../rules/reminders";
 import { read } from "../db/connection";
 import { seedDefaults } from "../db/defaults";
 import { withLookups } from "../db/itemRow";
-import { all, LIST, update } from "../db/rows";
+import { all, LIST, one, update } from "../db/rows";
 import { emptyCache } from "../export/files";
 import { clearFlags } from "../flags";
 import Notifier from "../notifier";
@@ -56,22 +56,30 @@ const makeWayFor = async (db, { categories, lists }) => {
     await db.execAsync("DELETE FROM lists");
 };
 
-/** Replaces everything with `data`, which `readExport` has checked. */
-export const replaceData = command(async (db, _, data, onProgress) => {
-  // A file can name only a photo that an item here already has, and so never an outside path.
+const readPhotoNames = async (db) => {
   const rows = await all(
     db,
     "SELECT imageUri FROM items WHERE imageUri IS NOT NULL",
   );
-  const photos = new Set(rows.map(({ imageUri }) => imageUri));
+  return new Set(rows.map(({ imageUri }) => imageUri));
+};
+
+/** Replaces everything with `data`, which `readExport` has checked. */
+export const replaceData = command(async (db, _, data, onProgress) => {
+  const photos = await readPhotoNames(db);
+  await startAfresh(db);
+  await makeWayFor(db, data);
+
+  const defaultList =
+    data.lists.find((list) => list.isDefault) ??
+    (await one(db, "SELECT id FROM lists"));
   const toItemRow = (item) =>
     withLookups({
       ...item,
+      listId: item.listId ?? defaultList.id,
+      // A file can name only a photo that is already here, and so never an outside path.
       imageUri: photos.has(item.imageUri) ? item.imageUri : null,
     });
-
-  await startAfresh(db);
-  await makeWayFor(db, data);
 
   let done = 0;
   for (const table in TABLE_FIELDS) {

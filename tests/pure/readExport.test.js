@@ -48,6 +48,10 @@ test.each([
     "its nulls left out",
     JSON.stringify(plainExport(), (_, value) => value ?? undefined),
   ],
+  [
+    "times as SQL writes them",
+    TEXT.replaceAll("T12:00:00.000Z", " 12:00:00+0000"),
+  ],
   ["times in another zone", TEXT.replaceAll("12:00:00.000Z", "14:00:00+02:00")],
   [
     "an entitlement added",
@@ -119,8 +123,9 @@ test.each([
     { ...plainExport().lists[0], id: "second" },
     /more than one default list/,
   ],
-  ["budgets", undefined, /no “budgets”/],
-  ["settings", undefined, /no “settings”/],
+  ["budgets", undefined, /“budgets” is missing/],
+  ["settings", undefined, /“settings” is missing/],
+  ["format", "1", /“format” is missing or wrong/],
 ])("a bad %s is refused with its cause", async (path, value, cause) => {
   await expect(readWith(path, value)).rejects.toThrow(cause);
 });

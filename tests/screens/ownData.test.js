@@ -104,12 +104,29 @@ test("a restore says what the file holds, and changes nothing until it is confir
 
   await restore(withItems({ id: "a" }, { id: "b" }));
   see("Restored 2 items");
-  expect(rowsOf("items").map(({ id }) => id)).toEqual(["a", "b"]);
+  expect(rowsOf("items")).toMatchObject([
+    { id: "a", listId: "main" },
+    { id: "b", listId: "main" },
+  ]);
   expect(rowsOf("categories")).toHaveLength(6);
   expect(await Notifier.pending()).toEqual([]);
   expect(lookAtWidget().texts).toContain("$90.00");
   await openTab("Stash");
   expect(screen.getByTestId("money-kept")).toHaveTextContent("$90.00");
+});
+
+test("a file with no default list gets one, with the file's default cooldown", async () => {
+  await seed();
+  await launch("/Settings");
+  const file = plainExport();
+  await restore({
+    ...file,
+    lists: [],
+    settings: { ...file.settings, defaultCooldownMinutes: 1440 },
+  });
+  expect(rowsOf("lists")).toMatchObject([
+    { id: itemById("lamp").listId, isDefault: 1, cooldownMinutes: 1440 },
+  ]);
 });
 
 test("a restore keeps items over the free limit, and can't grant Pro", async () => {

@@ -14,6 +14,7 @@ export default async (app, stop) => {
   await app.field("Name").fill("Hochleistungskopfhörerverstärker & cable");
   await app.button("Save").click();
   await app.button(/^Hochleistung/).click();
+  await stop("settings-category-menu");
   await app.button("Delete").click();
   await stop("settings-category-delete");
   await app.button("Cancel").click();
