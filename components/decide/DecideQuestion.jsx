@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { decideItem } from "../../services/commands/decisions";
 import { categoryName, priceOf, timeLeft } from "../../services/format";
 import { feel } from "../../services/haptics";
@@ -17,6 +17,7 @@ import Heading from "../ui/Heading";
 import Inline from "../ui/Inline";
 import Note from "../ui/Note";
 import useIsCramped from "../ui/useIsCramped";
+import useIsKeyboardOpen from "../ui/useIsKeyboardOpen";
 import useTapGuard from "../ui/useTapGuard";
 import ScoreCard from "../worthIt/ScoreCard";
 import DecideCard from "./DecideCard";
@@ -24,8 +25,9 @@ import DecideCard from "./DecideCard";
 /** Give it the item's id as `key`, so that each item's buttons start locked against a double tap. */
 const DecideQuestion = ({ item, record, frame, onWaited }) => {
   const now = useNow();
-  // Also after coming back from a screen whose button was in the same place.
-  const locked = useTapGuard(useIsFocused());
+  const isTyping = useIsKeyboardOpen();
+  // Also after a Done button that was in the same place.
+  const locked = useTapGuard(useIsFocused() && !isTyping);
   const isCramped = useIsCramped();
   const category = useCategory(item.categoryId);
   const offerExtension = useExtendMenu(onWaited);
@@ -53,22 +55,25 @@ const DecideQuestion = ({ item, record, frame, onWaited }) => {
     />
   );
 
+  const choices = (
+    <>
+      <Button
+        label={t("decide.skip")}
+        caption={keepLine}
+        locked={locked}
+        onPress={() => decide("skipped")}
+      />
+      {buy}
+      {!isCramped && wait}
+    </>
+  );
+  // Above a keyboard the choices would hide the note, and sit a slip away from the top row of keys.
+  const finishTyping = (
+    <Button kind="text" label={t("common.done")} onPress={Keyboard.dismiss} />
+  );
+
   return (
-    <Screen
-      {...frame}
-      footer={
-        <>
-          <Button
-            label={t("decide.skip")}
-            caption={keepLine}
-            locked={locked}
-            onPress={() => decide("skipped")}
-          />
-          {buy}
-          {!isCramped && wait}
-        </>
-      }
-    >
+    <Screen {...frame} footer={isTyping ? finishTyping : choices}>
       <Heading takesFocus>{t("decide.question")}</Heading>
       <DecideCard item={item} now={now} />
       {item.state === "waiting" && (

@@ -9,10 +9,12 @@ import { statusOf } from "../item/status";
 import { goBack } from "../shell/routes";
 import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
+import { GAP, TOUCH } from "../Theme";
 import Appear from "../ui/Appear";
 import Button from "../ui/Button";
 import Heading from "../ui/Heading";
 import Icon from "../ui/Icon";
+import Inline from "../ui/Inline";
 import Text from "../ui/Text";
 import useIsCramped from "../ui/useIsCramped";
 import useTapGuard from "../ui/useTapGuard";
@@ -56,7 +58,14 @@ const wordingOf = (item, isFresh) => {
   ];
 };
 
-const DecideResult = ({ item, keptInWeek, handled, frame, onNext }) => {
+const DecideResult = ({
+  item,
+  keptInWeek,
+  handled,
+  frame,
+  questionFooterHeight,
+  onNext,
+}) => {
   const { colors } = useTheme();
   const locked = useTapGuard();
   const isCramped = useIsCramped();
@@ -64,12 +73,43 @@ const DecideResult = ({ item, keptInWeek, handled, frame, onNext }) => {
   const [isFresh] = useState(() =>
     undos.some(({ itemId }) => itemId === item.id),
   );
+  const [footerHeight, setFooterHeight] = useState(TOUCH + 2 * GAP);
+  const hasRecap = !onNext && handled.length > 0;
   const [headline, ...lines] = wordingOf(item, isFresh);
 
+  // These stay in view however many toasts there are, in the row below Skip it and Buy it.
+  const footer = (
+    <Inline>
+      <Button
+        kind={onNext ? "text" : "primary"}
+        label={t("common.done")}
+        locked={locked}
+        onPress={goBack}
+        style={styles.done}
+      />
+      {onNext && (
+        <Button
+          label={t("decide.next")}
+          locked={locked}
+          onPress={onNext}
+          style={styles.next}
+        />
+      )}
+    </Inline>
+  );
+
   return (
-    <Screen {...frame}>
+    <Screen
+      {...frame}
+      footer={footer}
+      onFooterLayout={({ nativeEvent }) =>
+        setFooterHeight(nativeEvent.layout.height)
+      }
+      // Undo stays clear of the place where Skip it and Buy it just were.
+      toastClearance={Math.max(0, questionFooterHeight - footerHeight)}
+    >
       <Appear style={styles.head}>
-        {!isCramped && (
+        {!isCramped && !hasRecap && (
           <View style={[styles.badge, { backgroundColor: colors.greenTint }]}>
             <Icon name={ICONS[item.state]} size={44} tone="green" />
           </View>
@@ -78,7 +118,13 @@ const DecideResult = ({ item, keptInWeek, handled, frame, onNext }) => {
           {headline}
         </Heading>
         {lines.map((line) => (
-          <Text key={line} variant="small" tone="muted" center>
+          <Text
+            key={line}
+            variant="small"
+            tone="muted"
+            center
+            numberOfLines={isCramped ? undefined : 2}
+          >
             {line}
           </Text>
         ))}
@@ -86,24 +132,17 @@ const DecideResult = ({ item, keptInWeek, handled, frame, onNext }) => {
       {keptInWeek && (
         <KeptCard item={item} keptInWeek={keptInWeek} isFresh={isFresh} />
       )}
-      {!onNext && handled.length > 0 && <Recap items={[...handled, item]} />}
+      {hasRecap && <Recap items={[...handled, item]} />}
       {item.state === "bought" && (
         <OpenLinkButton item={item} kind="outline" locked={locked} />
       )}
-      {onNext && (
-        <Button label={t("decide.next")} locked={locked} onPress={onNext} />
-      )}
-      <Button
-        kind={onNext ? "text" : "primary"}
-        label={t("common.done")}
-        locked={locked}
-        onPress={goBack}
-      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  done: { flexGrow: 1 },
+  next: { flexGrow: 3 },
   head: { alignItems: "center", gap: 6, paddingBottom: 4 },
   badge: {
     width: 88,

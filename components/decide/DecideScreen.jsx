@@ -46,8 +46,8 @@ const DecideScreen = () => {
       <DecideResult
         key={item.id}
         {...decision}
-        // Undo stays clear of the place where Skip it and Buy it just were.
-        frame={{ ...frame, right, toastClearance: footerHeight }}
+        frame={{ ...frame, right }}
+        questionFooterHeight={footerHeight}
         onNext={nextId && next}
       />
     );

@@ -4,13 +4,15 @@ import Card from "../ui/Card";
 import { useFontScale } from "../ui/platform";
 import Photo from "./Photo";
 
+const MIN_PHOTO_WIDTH = 56;
+
 /** A card with the item's photo flush left. The photo gives way as the text needs room. */
 const PhotoCard = ({ item, large, children, ...props }) => {
   const room = useWindowDimensions().width / useFontScale();
   const width = Math.min(large ? 132 : 104, room * (large ? 0.29 : 0.26));
   return (
     <Card flush style={styles.card} {...props}>
-      <Photo item={item} width={width} />
+      {width >= MIN_PHOTO_WIDTH && <Photo item={item} width={width} />}
       <View style={styles.body}>{children}</View>
     </Card>
   );

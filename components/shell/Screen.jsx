@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,7 +11,7 @@ import { t } from "../../utils/i18n";
 import { COLUMN, GAP, GUTTER } from "../Theme";
 import Header from "../ui/Header";
 import IconButton from "../ui/IconButton";
-import { keyboardScroll } from "../ui/platform";
+import { keyboardScroll, revealFocusedField } from "../ui/platform";
 import { goBack } from "./routes";
 import Toasts from "./Toasts";
 
@@ -36,6 +37,8 @@ const Screen = ({
 }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const ownScrollRef = useRef(null);
+  const scroller = scrollRef ?? ownScrollRef;
   const bottom = tab ? 0 : insets.bottom;
 
   return (
@@ -68,7 +71,11 @@ const Screen = ({
         <View style={[styles.fill, COLUMN]}>{children}</View>
       ) : (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
+          onLayout={({ nativeEvent }) =>
+            revealFocusedField(scroller.current, nativeEvent.layout.height)
+          }
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[COLUMN, styles.content]}
           {...keyboardScroll}

@@ -5,7 +5,8 @@ export const openScreen = (name, params) =>
   router.navigate({ pathname: `/screens/${name}`, params });
 
 /** Goes to Stash, from another tab too, and closes every screen above it. */
-export const goHome = () => (router.canDismiss() ? router.dismissTo("/") : router.navigate("/"));
+export const goHome = () =>
+  router.canDismiss() ? router.dismissTo("/") : router.navigate("/");
 
 /** A screen opened by a link may have nothing behind it. */
 export const goBack = () =>

@@ -1,6 +1,7 @@
 import { t } from "../../utils/i18n";
 import Button from "./Button";
 import Dialog from "./Dialog";
+import useTapGuard from "./useTapGuard";
 
 const ConfirmDialog = ({
   confirmLabel,
@@ -10,17 +11,22 @@ const ConfirmDialog = ({
   onConfirm,
   children,
   ...props
-}) => (
-  <Dialog {...props}>
-    {children}
-    <Button
-      kind={danger ? "danger" : "primary"}
-      label={confirmLabel}
-      disabled={disabled}
-      onPress={onConfirm}
-    />
-    <Button kind="text" label={cancelLabel} onPress={props.onDismiss} />
-  </Dialog>
-);
+}) => {
+  // A double tap on whatever opened the dialog must not confirm a loss.
+  const locked = useTapGuard() && danger;
+  return (
+    <Dialog {...props}>
+      {children}
+      <Button
+        kind={danger ? "danger" : "primary"}
+        label={confirmLabel}
+        disabled={disabled}
+        locked={locked}
+        onPress={onConfirm}
+      />
+      <Button kind="text" label={cancelLabel} onPress={props.onDismiss} />
+    </Dialog>
+  );
+};
 
 export default ConfirmDialog;

@@ -2,16 +2,19 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, TOUCH } from "../Theme";
+import { useFontScale } from "./platform";
 import Text from "./Text";
 
 /** `right` is a control, or a string such as a counter. */
 const Header = ({ title, left, right }) => {
   const { colors } = useTheme();
+  // Equal sides centre the title. With large text there is no room to spare for that.
+  const side = [styles.side, useFontScale() < 1.3 && styles.even];
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.card }}>
       <View style={[COLUMN, styles.bar]}>
-        <View style={styles.side}>{left}</View>
+        <View style={side}>{left}</View>
         <Text
           role="heading"
           aria-level={1}
@@ -21,7 +24,7 @@ const Header = ({ title, left, right }) => {
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.end]}>
+        <View style={[side, styles.end]}>
           {typeof right === "string" ? (
             <Text
               variant="small"
@@ -45,14 +48,16 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: 56,
+    gap: 8,
     paddingHorizontal: 4,
   },
   side: {
     flexDirection: "row",
     flexGrow: 1,
     flexShrink: 0,
-    minWidth: TOUCH + 20,
+    minWidth: TOUCH,
   },
+  even: { minWidth: 72 },
   end: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
   counter: { paddingRight: 12 },

@@ -1,4 +1,8 @@
-import { AccessibilityInfo, useWindowDimensions } from "react-native";
+import {
+  AccessibilityInfo,
+  TextInput,
+  useWindowDimensions,
+} from "react-native";
 
 /** A font size or line height that follows the user's text size. */
 export const textSize = (points) => points;
@@ -20,3 +24,18 @@ export const describedAs = (text) => ({ accessibilityHint: text });
 /** Props that let a keyboard reach a scrolling area, or press a control that is not a button. */
 export const keyboardScroll = {};
 export const keyboardPress = () => ({});
+
+const FIELD_MARGIN = 48;
+
+/** Scrolls the field being typed in, with its error, into what the keyboard has left of a ScrollView. */
+export const revealFocusedField = (scroller, visibleHeight) => {
+  const content = scroller?.getInnerViewRef();
+  if (!content) return;
+  TextInput.State.currentlyFocusedInput()?.measureLayout(
+    content,
+    (_x, y, _width, height) =>
+      scroller.scrollTo({
+        y: Math.max(0, y + height + FIELD_MARGIN - visibleHeight),
+      }),
+  );
+};

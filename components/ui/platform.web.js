@@ -29,3 +29,6 @@ export const keyboardPress = (onPress) => ({
     onPress?.();
   },
 });
+
+// Browsers do this themselves.
+export const revealFocusedField = () => {};

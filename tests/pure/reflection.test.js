@@ -33,22 +33,35 @@ test("each category has four questions of its own in each band, and none asks wh
     }),
   );
   expect(new Set(questions).size).toBe(questions.length);
-  expect([...questions, ...pools.general].filter((text) => /\bwhy\b|[^?]$/i.test(text))).toEqual([]);
+  expect(
+    [...questions, ...pools.general].filter((text) =>
+      /\bwhy\b|[^?]$/i.test(text),
+    ),
+  ).toEqual([]);
 });
 
 test("no price, or a custom category, uses the general pool", () => {
   expect(reflectionPool(priced(null), CLOTHING)).toEqual(pools.general);
-  expect(reflectionPool(priced(100), { name: "Clothing", builtIn: false })).toEqual(pools.general);
+  expect(
+    reflectionPool(priced(100), { name: "Clothing", builtIn: false }),
+  ).toEqual(pools.general);
 });
 
-test.each([100, null])("random ids spread evenly over the pool for price %s", (minor) => {
-  const ids = Array.from({ length: 16_000 }, (_, seed) => createHash("md5").update(String(seed)).digest("hex"));
-  const pick = (id) => pickReflection({ id, ...priced(minor) }, CLOTHING);
-  const pool = reflectionPool(priced(minor), CLOTHING);
-  const counts = countBy(ids, pick);
+test.each([100, null])(
+  "random ids spread evenly over the pool for price %s",
+  (minor) => {
+    const ids = Array.from({ length: 16_000 }, (_, seed) =>
+      createHash("md5").update(String(seed)).digest("hex"),
+    );
+    const pick = (id) => pickReflection({ id, ...priced(minor) }, CLOTHING);
+    const pool = reflectionPool(priced(minor), CLOTHING);
+    const counts = countBy(ids, pick);
 
-  for (const question of pool) {
-    expect(Math.abs((counts[question] * pool.length) / ids.length - 1)).toBeLessThan(0.1);
-  }
-  expect(countBy(ids, pick)).toEqual(counts);
-});
+    for (const question of pool) {
+      expect(
+        Math.abs((counts[question] * pool.length) / ids.length - 1),
+      ).toBeLessThan(0.1);
+    }
+    expect(countBy(ids, pick)).toEqual(counts);
+  },
+);

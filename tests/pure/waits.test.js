@@ -1,5 +1,10 @@
 import fc from "fast-check";
-import { coarseSpan, extendedWait, suggestLongerWait, withWait } from "../../rules/item";
+import {
+  coarseSpan,
+  extendedWait,
+  suggestLongerWait,
+  withWait,
+} from "../../rules/item";
 import { CUSTOM_WAIT, readWait } from "../../rules/itemForm";
 import { DAY_MS, MINUTE_MS, toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
@@ -14,9 +19,15 @@ test("extending counts from the later of now and the due time, and keeps dueAt =
       fc.constantFrom(1, 7),
       (minutes, elapsed, days) => {
         const now = STASHED + elapsed;
-        const item = { stashedAt: toIso(STASHED), ...withWait(toIso(STASHED), minutes, now) };
+        const item = {
+          stashedAt: toIso(STASHED),
+          ...withWait(toIso(STASHED), minutes, now),
+        };
         const { dueAt, cooldownMinutes, state } = extendedWait(item, days, now);
-        const over = Date.parse(dueAt) - Math.max(now, Date.parse(item.dueAt)) - days * DAY_MS;
+        const over =
+          Date.parse(dueAt) -
+          Math.max(now, Date.parse(item.dueAt)) -
+          days * DAY_MS;
 
         expect(state).toBe("waiting");
         expect(Date.parse(dueAt)).toBe(STASHED + cooldownMinutes * MINUTE_MS);
@@ -29,8 +40,12 @@ test("extending counts from the later of now and the due time, and keeps dueAt =
 });
 
 test("an item is ready from the very moment that it is due", () => {
-  const stateAt = (elapsed) => withWait(toIso(STASHED), 10, STASHED + elapsed).state;
-  expect([10 * MINUTE_MS - 1, 10 * MINUTE_MS].map(stateAt)).toEqual(["waiting", "ready"]);
+  const stateAt = (elapsed) =>
+    withWait(toIso(STASHED), 10, STASHED + elapsed).state;
+  expect([10 * MINUTE_MS - 1, 10 * MINUTE_MS].map(stateAt)).toEqual([
+    "waiting",
+    "ready",
+  ]);
 });
 
 test.each([
@@ -51,19 +66,38 @@ test.each([
   [5000, 7, null],
   [30001, 7, 14],
   [null, 1, null],
-])("a price of %s on a %s-day wait suggests %s days", (priceMinor, days, expected) => {
-  expect(suggestLongerWait({ priceMinor, currency: "USD", cooldownMinutes: days * 1440 })).toBe(expected);
-});
+])(
+  "a price of %s on a %s-day wait suggests %s days",
+  (priceMinor, days, expected) => {
+    expect(
+      suggestLongerWait({
+        priceMinor,
+        currency: "USD",
+        cooldownMinutes: days * 1440,
+      }),
+    ).toBe(expected);
+  },
+);
 
 test.each([
-  ["1", 1], [" 365 ", 365], ["５", 5], ["10 days", 10], ["7.0", 7],
-  ["0", null], ["366", null], ["1.5", null], ["1,000", null], ["-2", null], ["", null], ["1e2", null],
+  ["1", 1],
+  [" 365 ", 365],
+  ["５", 5],
+  ["10 days", 10],
+  ["7.0", 7],
+  ["0", null],
+  ["366", null],
+  ["1.5", null],
+  ["1,000", null],
+  ["-2", null],
+  ["", null],
+  ["1e2", null],
 ])("a custom wait of %j is %s days", (customDays, days) => {
   expect(readWait({ wait: CUSTOM_WAIT, customDays })).toBe(days && days * 1440);
 });
 
 test("a name that looks like a placeholder stays as typed", () => {
-  expect(t("notifications.dueBody", { name: "%{price} $& {{x}}", price: "$5" })).toBe(
-    "%{price} $& {{x}}, $5. The wait is over.",
-  );
+  expect(
+    t("notifications.dueBody", { name: "%{price} $& {{x}}", price: "$5" }),
+  ).toBe("%{price} $& {{x}}, $5. The wait is over.");
 });

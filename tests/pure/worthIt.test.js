@@ -1,11 +1,21 @@
-import { breakdown, costPerUse, scoreAnswers, scoreBand } from "../../rules/worthIt";
+import {
+  breakdown,
+  costPerUse,
+  scoreAnswers,
+  scoreBand,
+} from "../../rules/worthIt";
 
 const USAGE_POINTS = { daily: 40, weekly: 30, monthly: 15, rarely: 0 };
 const BOTH = [true, false];
 const ALL_ANSWERS = Object.keys(USAGE_POINTS).flatMap((usage) =>
   BOTH.flatMap((ownAlternative) =>
     BOTH.flatMap((affordable) =>
-      BOTH.map((fullPriceStillWant) => ({ usage, ownAlternative, affordable, fullPriceStillWant })),
+      BOTH.map((fullPriceStillWant) => ({
+        usage,
+        ownAlternative,
+        affordable,
+        fullPriceStillWant,
+      })),
     ),
   ),
 );
@@ -20,13 +30,18 @@ test("all 32 answer sets follow the formula", () => {
         (answers.fullPriceStillWant ? 15 : 0),
     );
   }
-  expect(breakdown(ALL_ANSWERS[0]).map(({ max }) => max)).toEqual([40, 25, 20, 15]);
+  expect(breakdown(ALL_ANSWERS[0]).map(({ max }) => max)).toEqual([
+    40, 25, 20, 15,
+  ]);
 });
 
-test.each([null, undefined, {}, { ...ALL_ANSWERS[0], affordable: undefined }, { ...ALL_ANSWERS[0], usage: "yearly" }])(
-  "%j is not scored",
-  (answers) => expect(scoreAnswers(answers)).toBeNull(),
-);
+test.each([
+  null,
+  undefined,
+  {},
+  { ...ALL_ANSWERS[0], affordable: undefined },
+  { ...ALL_ANSWERS[0], usage: "yearly" },
+])("%j is not scored", (answers) => expect(scoreAnswers(answers)).toBeNull());
 
 test("the bands meet at 40 and 70", () => {
   expect([0, 39, 40, 69, 70, 100].map((score) => scoreBand(score).key)).toEqual(

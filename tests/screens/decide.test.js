@@ -1,7 +1,22 @@
 import ExpoHaptics from "expo-haptics/src/ExpoHaptics";
 import { openBrowserAsync } from "expo-web-browser";
+import { act } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import Notifier from "../../services/notifier";
-import { choose, control, launch, openTab, pickFromMenu, screen, see, seeNo, tap, tapFast, type, wait } from "../support/app";
+import {
+  choose,
+  control,
+  launch,
+  openTab,
+  pickFromMenu,
+  screen,
+  see,
+  seeNo,
+  tap,
+  tapFast,
+  type,
+  wait,
+} from "../support/app";
 import { itemById, rowsOf, seed } from "../support/data";
 import { DAY, START } from "../support/time";
 
@@ -13,7 +28,10 @@ const openDecide = async (brief, ...others) => {
 const moneyKept = () => screen.getByTestId("money-kept");
 
 test("shows all that the decision needs", async () => {
-  const buys = ["glad", "regret", "unsure"].map((regret) => ({ state: "bought", regret }));
+  const buys = ["glad", "regret", "unsure"].map((regret) => ({
+    state: "bought",
+    regret,
+  }));
   await openDecide({ score: 50, sourceUrl: "https://shop.example/p" }, ...buys);
   [
     "Do you still want it?",
@@ -35,7 +53,11 @@ test("shows all that the decision needs", async () => {
 });
 
 test("Skip counts up to the new total, with its own haptic", async () => {
-  const earlier = (priceMinor, daysAgo) => ({ state: "skipped", priceMinor, decidedAt: START - daysAgo * DAY });
+  const earlier = (priceMinor, daysAgo) => ({
+    state: "skipped",
+    priceMinor,
+    decidedAt: START - daysAgo * DAY,
+  });
   await openDecide({}, earlier(10000, 30), earlier(500, 1));
   await tapFast("Skip it");
   expect(moneyKept()).toHaveTextContent("$105.00");
@@ -48,8 +70,16 @@ test("Skip counts up to the new total, with its own haptic", async () => {
 
 test.each([
   [{ currency: "EUR" }, "You kept €45.00", "$0.00+ €45.00"],
-  [{ priceMinor: null }, /It has no price, so money kept stays the same/, "$0.00"],
-  [{ priceMinor: 999_999_999_999 }, "You kept $9,999,999,999.99", "$9,999,999,999.99"],
+  [
+    { priceMinor: null },
+    /It has no price, so money kept stays the same/,
+    "$0.00",
+  ],
+  [
+    { priceMinor: 999_999_999_999 },
+    "You kept $9,999,999,999.99",
+    "$9,999,999,999.99",
+  ],
 ])("Skip is right for %j", async (brief, line, total) => {
   await openDecide(brief);
   await tap("Skip it");
@@ -65,7 +95,10 @@ test("Buy is friendly, offers the link without opening it, and keeps nothing", a
   expect(control("Open link")).toBeEnabled();
   expect(openBrowserAsync).not.toHaveBeenCalled();
   expect(ExpoHaptics.impactAsync).toHaveBeenCalledTimes(1);
-  expect(itemById(id)).toMatchObject({ state: "bought", decidedOn: "2027-01-06" });
+  expect(itemById(id)).toMatchObject({
+    state: "bought",
+    decidedOn: "2027-01-06",
+  });
   await tap("Done");
   expect(moneyKept()).toHaveTextContent("$0.00");
 });
@@ -90,7 +123,9 @@ test("Wait longer counts from now for an overdue item, and sets a new reminder",
   see(/will ask again on Thu, Jan 7, 12:0\d/);
   const { state, dueAt } = itemById(id);
   expect(state).toBe("waiting");
-  expect(await Notifier.pending()).toContainEqual(expect.objectContaining({ id, dueAt }));
+  expect(await Notifier.pending()).toContainEqual(
+    expect.objectContaining({ id, dueAt }),
+  );
 });
 
 test("deciding early says how much of the wait is left, and cancels the reminder", async () => {
@@ -103,10 +138,36 @@ test("deciding early says how much of the wait is left, and cancels the reminder
   expect((await Notifier.pending()).map((entry) => entry.id)).not.toContain(id);
 });
 
+test("the choices make way for the keyboard while a note is typed", async () => {
+  await openDecide({});
+  await act(async () =>
+    DeviceEventEmitter.emit("keyboardDidShow", {
+      endCoordinates: { screenY: 500, height: 300 },
+    }),
+  );
+  seeNo("Skip it");
+  await wait();
+  await act(async () => DeviceEventEmitter.emit("keyboardDidHide", {}));
+  expect(control("Skip it")).toBeDisabled();
+  await wait();
+  await tap("Skip it");
+  see("You kept $45.00");
+});
+
 describe("the queue", () => {
-  const ready = (title, priceMinor, daysAgo) => ({ title, priceMinor, state: "ready", stashedAt: START - daysAgo * DAY });
+  const ready = (title, priceMinor, daysAgo) => ({
+    title,
+    priceMinor,
+    state: "ready",
+    stashedAt: START - daysAgo * DAY,
+  });
   const openQueue = async () => {
-    await seed(ready("Newest", 700, 4), ready("Oldest", 1000, 9), ready("Middle", 2000, 6), ready("Older", null, 8));
+    await seed(
+      ready("Newest", 700, 4),
+      ready("Oldest", 1000, 9),
+      ready("Middle", 2000, 6),
+      ready("Older", null, 8),
+    );
     await launch();
     await openTab("Ready to decide");
     await tap(/^Oldest/);
@@ -114,7 +175,11 @@ describe("the queue", () => {
 
   test("goes oldest first and ends in a recap", async () => {
     await openQueue();
-    const steps = [["Oldest", "Skip it"], ["Older", "Skip it"], ["Middle", "Buy it"]];
+    const steps = [
+      ["Oldest", "Skip it"],
+      ["Older", "Skip it"],
+      ["Middle", "Buy it"],
+    ];
     for (const [index, [title, choice]] of steps.entries()) {
       see(title);
       see(`${index + 1} of 4`);
@@ -127,8 +192,12 @@ describe("the queue", () => {
     await pickFromMenu("+7 days");
 
     seeNo("Next item");
-    expect(screen.getByTestId("recap-skipped")).toHaveTextContent(/2 skipped\$10\.00 kept1 with no price/);
-    expect(screen.getByTestId("recap-bought")).toHaveTextContent(/1 bought\$20\.00 spent/);
+    expect(screen.getByTestId("recap-skipped")).toHaveTextContent(
+      /2 skipped\$10\.00 kept1 with no price/,
+    );
+    expect(screen.getByTestId("recap-bought")).toHaveTextContent(
+      /1 bought\$20\.00 spent/,
+    );
     see("1 waiting longer");
   });
 
@@ -146,7 +215,9 @@ describe("the queue", () => {
     await tapFast("Undo");
     await wait();
     see("2 of 4");
-    expect(rowsOf("items").filter(({ decidedAt }) => decidedAt)).toMatchObject([{ title: "Oldest" }]);
+    expect(rowsOf("items").filter(({ decidedAt }) => decidedAt)).toMatchObject([
+      { title: "Oldest" },
+    ]);
   });
 
   test("an undone item rejoins it", async () => {

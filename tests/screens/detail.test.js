@@ -1,7 +1,17 @@
 import { fireEvent } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import Notifier from "../../services/notifier";
-import { control, launch, pickFromMenu, relaunch, screen, see, tap, type, wait } from "../support/app";
+import {
+  control,
+  launch,
+  pickFromMenu,
+  relaunch,
+  screen,
+  see,
+  tap,
+  type,
+  wait,
+} from "../support/app";
 import { itemById, seed } from "../support/data";
 import { DAY, START } from "../support/time";
 
@@ -13,9 +23,20 @@ const openDetail = async (brief) => {
 
 test("shows the item's facts and answers, and opens its link", async () => {
   await openDetail({ score: 50, sourceUrl: "https://shop.example/p/1" });
-  for (const text of ["$45.00", "3 days left", "Clothing", "shop.example", "Worth-it score 50", "30 of 40"]) see(text);
+  for (const text of [
+    "$45.00",
+    "3 days left",
+    "Clothing",
+    "shop.example",
+    "Worth-it score 50",
+    "30 of 40",
+  ])
+    see(text);
   await tap("Open link");
-  expect(openBrowserAsync).toHaveBeenCalledWith("https://shop.example/p/1", expect.anything());
+  expect(openBrowserAsync).toHaveBeenCalledWith(
+    "https://shop.example/p/1",
+    expect.anything(),
+  );
 });
 
 test("extending a waiting item adds to its due time and moves its reminder", async () => {
@@ -24,7 +45,9 @@ test("extending a waiting item adds to its due time and moves its reminder", asy
   await pickFromMenu("+7 days");
   see("10 days left");
   const dueAt = new Date(START + 10 * DAY).toISOString();
-  expect(await Notifier.pending()).toContainEqual(expect.objectContaining({ id, dueAt }));
+  expect(await Notifier.pending()).toContainEqual(
+    expect.objectContaining({ id, dueAt }),
+  );
 });
 
 test("deleting a skipped item names the amount, and lowers money kept", async () => {
@@ -53,7 +76,9 @@ describe("the note", () => {
     expect(itemById(id).reflectionNote).toBe("The white");
     await type("Your note", "The white pair is fine");
     await relaunch(`/screens/Decide?id=${id}`);
-    expect(screen.getByLabelText("Your note")).toHaveDisplayValue("The white pair is fine");
+    expect(screen.getByLabelText("Your note")).toHaveDisplayValue(
+      "The white pair is fine",
+    );
   });
 
   test("an edit on Decide shows on the Item Detail behind it", async () => {
@@ -62,7 +87,9 @@ describe("the note", () => {
     await tap("Decide early");
     await type("Your note", "Second thought");
     await tap("Close");
-    expect(screen.getByLabelText("Your note")).toHaveDisplayValue("Second thought");
+    expect(screen.getByLabelText("Your note")).toHaveDisplayValue(
+      "Second thought",
+    );
   });
 
   test("keeps 2,000 characters and says how many are over", async () => {

@@ -1,5 +1,18 @@
 import Notifier from "../../services/notifier";
-import { addItem, choose, control, launch, relaunch, screen, see, seeNo, tap, tapFast, type, wait } from "../support/app";
+import {
+  addItem,
+  choose,
+  control,
+  launch,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  tap,
+  tapFast,
+  type,
+  wait,
+} from "../support/app";
 import { itemById, rowsOf, seed, takeReports } from "../support/data";
 import { sqlite } from "../support/doubles/sqlite";
 import { DAY, START } from "../support/time";
@@ -46,7 +59,11 @@ test("stashes every field, with the due time shown first and a reminder set", as
   });
   expect(Date.parse(item.dueAt) - Date.parse(item.stashedAt)).toBe(20 * DAY);
   expect(await Notifier.pending()).toContainEqual(
-    expect.objectContaining({ id: item.id, dueAt: item.dueAt, body: expect.stringContaining("€1,299.50") }),
+    expect.objectContaining({
+      id: item.id,
+      dueAt: item.dueAt,
+      body: expect.stringContaining("€1,299.50"),
+    }),
   );
 });
 
@@ -72,11 +89,17 @@ test("each bad field gets its own message, and what was typed stays", async () =
 test("a name may be 120 emoji, zero is a price and blank is none", async () => {
   await seed();
   await launch();
-  for (const [name, price] of [["🎧".repeat(120), "0"], ["Mystery", " "]]) {
+  for (const [name, price] of [
+    ["🎧".repeat(120), "0"],
+    ["Mystery", " "],
+  ]) {
     await addItem(name, price);
     await tap("Not now");
   }
-  expect(rowsOf("items").map(({ priceMinor }) => priceMinor)).toEqual([0, null]);
+  expect(rowsOf("items").map(({ priceMinor }) => priceMinor)).toEqual([
+    0,
+    null,
+  ]);
   see("$0.00");
   see("No price");
 });
@@ -122,26 +145,29 @@ test("leaving with typed text asks first", async () => {
 test.each([
   ["waiting", "Already in your stash"],
   ["skipped", "You skipped this before"],
-])("the link of a %s item is pointed out before it is saved again", async (state, message) => {
-  const [item] = await seed({});
-  await launch(`/screens/ItemForm?id=${item.id}`);
-  await type("Link", "http://127.0.0.1:9/p/1");
-  await tap("Save");
-  if (state === "skipped") {
-    await relaunch(`/screens/Decide?id=${item.id}`);
-    await tap("Skip it");
-    await tap("Done");
-  }
+])(
+  "the link of a %s item is pointed out before it is saved again",
+  async (state, message) => {
+    const [item] = await seed({});
+    await launch(`/screens/ItemForm?id=${item.id}`);
+    await type("Link", "http://127.0.0.1:9/p/1");
+    await tap("Save");
+    if (state === "skipped") {
+      await relaunch(`/screens/Decide?id=${item.id}`);
+      await tap("Skip it");
+      await tap("Done");
+    }
 
-  await tap("Add");
-  await type("Name", "Trainers again");
-  await type("Link", "http://127.0.0.1:9/p/1/?utm_source=mail#top");
-  await tap("Save");
-  see(message);
-  expect(rowsOf("items")).toHaveLength(1);
-  await tap("Save anyway");
-  expect(rowsOf("items")).toHaveLength(2);
-});
+    await tap("Add");
+    await type("Name", "Trainers again");
+    await type("Link", "http://127.0.0.1:9/p/1/?utm_source=mail#top");
+    await tap("Save");
+    see(message);
+    expect(rowsOf("items")).toHaveLength(1);
+    await tap("Save anyway");
+    expect(rowsOf("items")).toHaveLength(2);
+  },
+);
 
 test("saves refused at the limit are kept as drafts until saved or discarded", async () => {
   await seed({}, {}, {}, {}, { id: "ready", title: "Lamp", state: "ready" });
@@ -164,7 +190,11 @@ test("saves refused at the limit are kept as drafts until saved or discarded", a
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("12.00");
   await tap("Save");
   expect(rowsOf("drafts")).toEqual([]);
-  expect(rowsOf("items").at(-1)).toMatchObject({ title: "Sixth", priceMinor: 1200, state: "waiting" });
+  expect(rowsOf("items").at(-1)).toMatchObject({
+    title: "Sixth",
+    priceMinor: 1200,
+    state: "waiting",
+  });
 });
 
 describe("editing", () => {
@@ -177,7 +207,9 @@ describe("editing", () => {
 
     see("5 days left");
     const dueAt = new Date(START + 5 * DAY).toISOString();
-    expect(await Notifier.pending()).toContainEqual(expect.objectContaining({ id, dueAt }));
+    expect(await Notifier.pending()).toContainEqual(
+      expect.objectContaining({ id, dueAt }),
+    );
   });
 
   test("an untouched wait stays, whatever its length", async () => {
@@ -190,12 +222,17 @@ describe("editing", () => {
   test.each([
     [null, true],
     ["My old pair is fine", false],
-  ])("with note %j, a new category picks the question again: %s", async (reflectionNote, changes) => {
-    const { id, reflectionQuestion } = await openEdit({ reflectionNote });
-    await choose("Electronics");
-    await tap("Save");
-    expect(itemById(id).reflectionQuestion !== reflectionQuestion).toBe(changes);
-  });
+  ])(
+    "with note %j, a new category picks the question again: %s",
+    async (reflectionNote, changes) => {
+      const { id, reflectionQuestion } = await openEdit({ reflectionNote });
+      await choose("Electronics");
+      await tap("Save");
+      expect(itemById(id).reflectionQuestion !== reflectionQuestion).toBe(
+        changes,
+      );
+    },
+  );
 
   test("a decided item's price can be corrected, but not its wait", async () => {
     await openEdit({ state: "skipped" });

@@ -1,19 +1,44 @@
 import { fireEvent } from "@testing-library/react-native";
 import Notifier from "../../services/notifier";
-import { choose, comeBackAfter, control, launch, openTab, relaunch, screen, see, seeNo, settle, type } from "../support/app";
+import {
+  choose,
+  comeBackAfter,
+  control,
+  launch,
+  openTab,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  settle,
+  type,
+} from "../support/app";
 import { itemById, seed } from "../support/data";
 import { makeHistory } from "../support/seed";
 import { DAY, MINUTE, START } from "../support/time";
 
 const listed = () =>
-  screen.queryAllByRole("button", { name: /, (Skipped|Bought) / }).map(({ props }) => props.accessibilityLabel.split(",")[0]);
+  screen
+    .queryAllByRole("button", { name: /, (Skipped|Bought) / })
+    .map(({ props }) => props.accessibilityLabel.split(",")[0]);
 
 describe("History", () => {
   const openHistory = async () => {
     await seed(
-      { title: "Café table", state: "bought", decidedAt: START - 20 * DAY, regret: "glad", score: 75 },
+      {
+        title: "Café table",
+        state: "bought",
+        decidedAt: START - 20 * DAY,
+        regret: "glad",
+        score: 75,
+      },
       { title: "100% wool scarf", state: "skipped", priceMinor: null },
-      { title: "Table lamp", state: "skipped", decidedAt: START - 2 * DAY, currency: "EUR" },
+      {
+        title: "Table lamp",
+        state: "skipped",
+        decidedAt: START - 2 * DAY,
+        currency: "EUR",
+      },
     );
     await launch();
     await openTab("History");
@@ -22,7 +47,13 @@ describe("History", () => {
   test("groups by month, with each outcome, regret answer and score", async () => {
     await openHistory();
     expect(listed()).toEqual(["100% wool scarf", "Table lamp", "Café table"]);
-    ["January 2027", "December 2026", "Bought Dec 17, 2026 · Glad", "Skipped Jan 5", "Worth-it 75"].forEach(see);
+    [
+      "January 2027",
+      "December 2026",
+      "Bought Dec 17, 2026 · Glad",
+      "Skipped Jan 5",
+      "Worth-it 75",
+    ].forEach(see);
     expect(screen.getByTestId("money-kept")).toHaveTextContent("$0.00+ €45.00");
     see("from 2 things you skipped · 1 with no price");
   });
@@ -49,14 +80,19 @@ describe("History", () => {
     await launch();
     await openTab("History");
     const list = () => screen.UNSAFE_getAllByProps({ testID: "stash-list" })[0];
-    const loaded = () => list().props.rows.filter(({ title }) => title).map(({ title }) => Number(title.match(/\d+/)));
+    const loaded = () =>
+      list()
+        .props.rows.filter(({ title }) => title)
+        .map(({ title }) => Number(title.match(/\d+/)));
     expect(loaded()).toHaveLength(30);
 
     for (let page = 0; page < 4; page++) {
       fireEvent(screen.getByTestId("stash-list"), "endReached");
       await settle();
     }
-    expect(loaded()).toEqual(Array.from({ length: 100 }, (_, index) => index + 1));
+    expect(loaded()).toEqual(
+      Array.from({ length: 100 }, (_, index) => index + 1),
+    );
   });
 });
 
@@ -79,5 +115,8 @@ test("the regret prompt comes 14 days after a buy, takes no slot, stays until an
   expect(control("Regret", "radio")).toBeChecked();
   await comeBackAfter(30 * DAY);
   await choose("Not sure");
-  expect(itemById(id)).toMatchObject({ regret: "unsure", regretOn: "2027-01-15" });
+  expect(itemById(id)).toMatchObject({
+    regret: "unsure",
+    regretOn: "2027-01-15",
+  });
 });

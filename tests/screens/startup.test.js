@@ -2,14 +2,30 @@ import { getLocales } from "expo-localization";
 import { readFileSync, writeFileSync } from "node:fs";
 import { closeDatabase } from "../../services/db/connection";
 import Notifier from "../../services/notifier";
-import { addItem, choose, comeBackAfter, control, launch, quit, relaunch, screen, see, seeNo, tap, type, wait } from "../support/app";
+import {
+  addItem,
+  choose,
+  comeBackAfter,
+  control,
+  launch,
+  quit,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  tap,
+  type,
+  wait,
+} from "../support/app";
 import { rowsOf, seed, takeReports } from "../support/data";
 import { sqlite } from "../support/doubles/sqlite";
 import { DAY, HOUR } from "../support/time";
 
 describe("onboarding", () => {
   test("sets the currency and the default wait, and is not shown again", async () => {
-    getLocales.mockReturnValueOnce([{ languageTag: "en-US", regionCode: "GB", currencyCode: null }]);
+    getLocales.mockReturnValueOnce([
+      { languageTag: "en-US", regionCode: "GB", currencyCode: null },
+    ]);
     await launch();
     see("GBP");
     expect(control("3 days", "radio")).toBeChecked();
@@ -28,7 +44,9 @@ describe("onboarding", () => {
     await tap("Not now");
     see("€30.00");
     see("7 days left");
-    expect(rowsOf("lists")).toMatchObject([{ isDefault: 1, cooldownMinutes: 7 * 1440 }]);
+    expect(rowsOf("lists")).toMatchObject([
+      { isDefault: 1, cooldownMinutes: 7 * 1440 },
+    ]);
   });
 
   test("a prompt that is never answered does not block it", async () => {
@@ -54,14 +72,24 @@ describe("onboarding", () => {
     Notifier.status = "granted";
     await comeBackAfter(HOUR);
     seeNo(/Notifications are off/);
-    expect(await Notifier.pending()).toContainEqual(expect.objectContaining({ id: rowsOf("items")[0].id }));
+    expect(await Notifier.pending()).toContainEqual(
+      expect.objectContaining({ id: rowsOf("items")[0].id }),
+    );
   });
 });
 
 describe("a database that can't be used is explained and left alone", () => {
   test.each([
-    ["newer", () => sqlite.handle.pragma("user_version = 99"), "Your data is from a newer Cooldown"],
-    ["damaged", () => writeFileSync(sqlite.handle.name, "not a database".repeat(99)), "Cooldown can't open your data"],
+    [
+      "newer",
+      () => sqlite.handle.pragma("user_version = 99"),
+      "Your data is from a newer Cooldown",
+    ],
+    [
+      "damaged",
+      () => writeFileSync(sqlite.handle.name, "not a database".repeat(99)),
+      "Cooldown can't open your data",
+    ],
   ])("%s", async (_, spoil, message) => {
     await seed({});
     spoil();

@@ -1,8 +1,22 @@
 import { act } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 import Notifier from "../../services/notifier";
-import { addItem, launch, openTab, quit, relaunch, screen, see, seeNo, tap, wait } from "../support/app";
+import {
+  addItem,
+  launch,
+  openTab,
+  quit,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  tap,
+  wait,
+} from "../support/app";
 import { itemById, seed, takeReports } from "../support/data";
 import { sqlite } from "../support/doubles/sqlite";
 import { fireEvent } from "@testing-library/react-native";
@@ -21,15 +35,26 @@ test("follows across screens and a relaunch, and restores the state, the total a
   await tap("Done");
   await openTab("Settings");
   see("Skipped Canvas trainers");
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
-    ["Skipped Canvas trainers. Undo is available for 10 seconds.", { queue: true }],
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls,
+  ).toEqual([
+    [
+      "Skipped Canvas trainers. Undo is available for 10 seconds.",
+      { queue: true },
+    ],
   ]);
 
   await relaunch();
   await tap("Undo");
   expect(moneyKept()).toHaveTextContent("$0.00");
-  expect(itemById(id)).toMatchObject({ state: "waiting", decidedAt: null, decidedOn: null });
-  expect(await Notifier.pending()).toContainEqual(expect.objectContaining({ id, dueAt }));
+  expect(itemById(id)).toMatchObject({
+    state: "waiting",
+    decidedAt: null,
+    decidedOn: null,
+  });
+  expect(await Notifier.pending()).toContainEqual(
+    expect.objectContaining({ id, dueAt }),
+  );
 });
 
 test("on the result, it brings the question back", async () => {
@@ -54,7 +79,10 @@ test("ends 10 seconds after the decision, and a clock set back does not revive i
 });
 
 test("each decision has its own", async () => {
-  await skipFirst({ state: "ready" }, { state: "ready", title: "Lamp", priceMinor: 1000 });
+  await skipFirst(
+    { state: "ready" },
+    { state: "ready", title: "Lamp", priceMinor: 1000 },
+  );
   await tap("Next item");
   await tap("Skip it");
   await tap("Done");
@@ -68,7 +96,12 @@ test("each decision has its own", async () => {
 test("a swipe puts it away and keeps the decision", async () => {
   const { id } = await skipFirst({ state: "ready" });
   const swipe = async (translationX) => {
-    await act(async () => fireGestureHandler(getByGestureTestId("toast-swipe"), [{ translationX: 0 }, { translationX }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("toast-swipe"), [
+        { translationX: 0 },
+        { translationX },
+      ]),
+    );
     await wait();
   };
   await swipe(30);
@@ -105,25 +138,34 @@ describe("a failure at each step of a decision loses nothing and counts nothing 
     await relaunch();
     expect(moneyKept()).toHaveTextContent("$45.00");
     see("from 1 thing you skipped");
-    expect((await Notifier.pending()).map((entry) => entry.id)).not.toContain(id);
+    expect((await Notifier.pending()).map((entry) => entry.id)).not.toContain(
+      id,
+    );
   };
 
-  test.each([/^UPDATE items SET state = \?/, /^INSERT INTO undos/, /^COMMIT/])("the write fails at %s", async (statement) => {
-    const id = await openEarly();
-    sqlite.failOn = statement;
-    await tap("Skip it");
-    see(/Couldn't save that/);
-    seeNo("Undo");
-    expect(itemById(id).state).toBe("waiting");
-    expect(takeReports()).toHaveLength(1);
+  test.each([/^UPDATE items SET state = \?/, /^INSERT INTO undos/, /^COMMIT/])(
+    "the write fails at %s",
+    async (statement) => {
+      const id = await openEarly();
+      sqlite.failOn = statement;
+      await tap("Skip it");
+      see(/Couldn't save that/);
+      seeNo("Undo");
+      expect(itemById(id).state).toBe("waiting");
+      expect(takeReports()).toHaveLength(1);
 
-    sqlite.failOn = null;
-    await tap("Skip it");
-    await expectSkippedOnce(id);
-  });
+      sqlite.failOn = null;
+      await tap("Skip it");
+      await expectSkippedOnce(id);
+    },
+  );
 
   test.each([
-    ["the notifier fails", () => Promise.reject(new Error("refused")), ["refused"]],
+    [
+      "the notifier fails",
+      () => Promise.reject(new Error("refused")),
+      ["refused"],
+    ],
     ["the app is killed before the notifier acts", async () => {}, []],
   ])("%s", async (_, cancel, reports) => {
     const id = await openEarly();

@@ -1,7 +1,18 @@
 import { act } from "@testing-library/react-native";
 import { router } from "expo-router";
 import Notifier from "../../services/notifier";
-import { comeBackAfter, launch, openTab, quit, relaunch, screen, see, seeNo, tap, wait } from "../support/app";
+import {
+  comeBackAfter,
+  launch,
+  openTab,
+  quit,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  tap,
+  wait,
+} from "../support/app";
 import { itemById, seed } from "../support/data";
 import { DAY } from "../support/time";
 
@@ -42,14 +53,17 @@ describe.each(Object.keys(WAYS))("%s", (way) => {
     ["ready", "Do you still want it?"],
     ["decided", "You already bought this"],
     ["deleted", "This item was deleted"],
-  ])("to a %s item shows %s, writes nothing, and has Stash behind it", async (kind, text) => {
-    const item = await seedCase(kind);
-    await WAYS[way](item);
-    see(text);
-    expect(itemById(item.id)?.state).toBe(item.state);
-    await tap("Close");
-    expect(screen).toHavePathname("/");
-  });
+  ])(
+    "to a %s item shows %s, writes nothing, and has Stash behind it",
+    async (kind, text) => {
+      const item = await seedCase(kind);
+      await WAYS[way](item);
+      see(text);
+      expect(itemById(item.id)?.state).toBe(item.state);
+      await tap("Close");
+      expect(screen).toHavePathname("/");
+    },
+  );
 });
 
 describe.each([
@@ -65,7 +79,9 @@ describe.each([
     await WAYS[way](item, action);
     see(result);
     expect(itemById(item.id).state).toBe(state);
-    expect(screen.queryAllByRole("button", { name: "Undo" })).toHaveLength(action === "wait" ? 0 : 1);
+    expect(screen.queryAllByRole("button", { name: "Undo" })).toHaveLength(
+      action === "wait" ? 0 : 1,
+    );
   });
 
   test.each([
@@ -96,7 +112,9 @@ test("the reminder names the item and its price, and leaves the tray once the it
   await launch();
   await quit();
   jest.setSystemTime(Date.now() + 3 * DAY);
-  expect(Notifier.fireDue()).toMatchObject([{ id, body: "Canvas trainers, $45.00. The wait is over.", badge: 2 }]);
+  expect(Notifier.fireDue()).toMatchObject([
+    { id, body: "Canvas trainers, $45.00. The wait is over.", badge: 2 },
+  ]);
 
   await launch();
   expect(Notifier.badge).toBe(2);

@@ -1,5 +1,17 @@
 import { AccessibilityInfo } from "react-native";
-import { addItem, choose, control, launch, relaunch, screen, see, seeNo, tap, tapFast, wait } from "../support/app";
+import {
+  addItem,
+  choose,
+  control,
+  launch,
+  relaunch,
+  screen,
+  see,
+  seeNo,
+  tap,
+  tapFast,
+  wait,
+} from "../support/app";
 import { itemById, rowsOf, seed, takeReports } from "../support/data";
 import { sqlite } from "../support/doubles/sqlite";
 import { DAY, START } from "../support/time";
@@ -16,16 +28,21 @@ const openQuestions = async (brief, ...others) => {
   return item;
 };
 
-test.each([0, 1, 2, 3])("Not now after %s answers leaves the item saved and not scored", async (count) => {
-  await seed();
-  await launch();
-  await addItem("Kettle", "30");
-  await answer(FIFTY.slice(0, count));
-  see(`${count + 1} of 4`);
-  await tap("Not now");
-  expect(screen).toHavePathname("/");
-  expect(control("Kettle, $30.00, 3 days left, Not scored")).toBeOnTheScreen();
-});
+test.each([0, 1, 2, 3])(
+  "Not now after %s answers leaves the item saved and not scored",
+  async (count) => {
+    await seed();
+    await launch();
+    await addItem("Kettle", "30");
+    await answer(FIFTY.slice(0, count));
+    see(`${count + 1} of 4`);
+    await tap("Not now");
+    expect(screen).toHavePathname("/");
+    expect(
+      control("Kettle, $30.00, 3 days left, Not scored"),
+    ).toBeOnTheScreen();
+  },
+);
 
 test("a relaunch part-way keeps the item and no partial answers", async () => {
   await seed();
@@ -34,7 +51,9 @@ test("a relaunch part-way keeps the item and no partial answers", async () => {
   await answer(["Daily", "No"]);
   await relaunch();
   see("Not scored");
-  expect(rowsOf("items")).toMatchObject([{ title: "Kettle", answers: null, worthItScore: null }]);
+  expect(rowsOf("items")).toMatchObject([
+    { title: "Kettle", answers: null, worthItScore: null },
+  ]);
 });
 
 test("a double tap never answers the next question", async () => {
@@ -56,7 +75,9 @@ test("a double tap never answers the next question", async () => {
 test("screen-reader focus moves to each question and to the result", async () => {
   await openQuestions({});
   await answer(FIFTY);
-  const focused = AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([view]) => view.props.children);
+  const focused = AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(
+    ([view]) => view.props.children,
+  );
   expect(focused).toEqual([
     "How often would you use it?",
     "Do you already have something that does the job?",
@@ -71,18 +92,32 @@ test.each([
   [100, "JPY", ["Under ¥1", "About ¥2", "About ¥8"]],
   [12500, "KWD", ["About KWD 0.034", "About KWD 0.240", "About KWD 1.042"]],
   [null, "USD", []],
-])("usage choices show the cost per use of %s %s", async (priceMinor, currency, lines) => {
-  await openQuestions({ priceMinor, currency });
-  expect(screen.queryAllByText(/a use over a year/)).toHaveLength(lines.length);
-  for (const line of lines) see(`${line} a use over a year`);
-});
+])(
+  "usage choices show the cost per use of %s %s",
+  async (priceMinor, currency, lines) => {
+    await openQuestions({ priceMinor, currency });
+    expect(screen.queryAllByText(/a use over a year/)).toHaveLength(
+      lines.length,
+    );
+    for (const line of lines) see(`${line} a use over a year`);
+  },
+);
 
 test("the second question recalls the last three buys in the category", async () => {
-  const buy = (title, daysAgo, more) => ({ title, state: "bought", decidedAt: START - daysAgo * DAY, ...more });
+  const buy = (title, daysAgo, more) => ({
+    title,
+    state: "bought",
+    decidedAt: START - daysAgo * DAY,
+    ...more,
+  });
   await openQuestions(
     {},
-    buy("Boots", 1), buy("Sandals", 2), buy("Slippers", 3), buy("Clogs", 4),
-    buy("Kettle", 1, { category: "Home" }), buy("Loafers", 1, { state: "skipped" }),
+    buy("Boots", 1),
+    buy("Sandals", 2),
+    buy("Slippers", 3),
+    buy("Clogs", 4),
+    buy("Kettle", 1, { category: "Home" }),
+    buy("Loafers", 1, { state: "skipped" }),
   );
   await choose("Daily");
   ["Boots", "Sandals", "Slippers"].forEach(see);
@@ -107,33 +142,39 @@ test("a score of 80 says plainly that the item is not affordable", async () => {
   see("Whatever the score, you said you can't afford it right now.");
 });
 
-test.each(["Decide", "ItemDetail"])("answering again from %s shows what the wait changed, and returns there", async (route) => {
-  const [{ id }] = await seed({ state: "ready", score: 65 });
-  await launch(`/screens/${route}?id=${id}`);
+test.each(["Decide", "ItemDetail"])(
+  "answering again from %s shows what the wait changed, and returns there",
+  async (route) => {
+    const [{ id }] = await seed({ state: "ready", score: 65 });
+    await launch(`/screens/${route}?id=${id}`);
 
-  await tap("Answer again");
-  await answer(["Rarely", "Yes", "No"]);
-  await tap("Not now");
-  see("Worth-it score 65");
+    await tap("Answer again");
+    await answer(["Rarely", "Yes", "No"]);
+    await tap("Not now");
+    see("Worth-it score 65");
 
-  await tap("Answer again");
-  await answer(FIFTY);
-  see("65 when you stashed it, 50 now");
-  await tap("Done");
-  expect(screen).toHavePathname(`/screens/${route}`);
-  see("65 when you stashed it, 50 now");
-});
+    await tap("Answer again");
+    await answer(FIFTY);
+    see("65 when you stashed it, 50 now");
+    await tap("Done");
+    expect(screen).toHavePathname(`/screens/${route}`);
+    see("65 when you stashed it, 50 now");
+  },
+);
 
-test.each(["Decide", "ItemDetail"])("%s invites the questions for an unscored item", async (route) => {
-  const [{ id }] = await seed({ state: "ready" });
-  await launch(`/screens/${route}?id=${id}`);
-  await tap("Answer 4 questions");
-  await answer(FIFTY);
-  await tap("Done");
-  await tap("Answer again");
-  await answer(["Daily", "Yes", "Yes", "No"]);
-  see("50 at first, 60 now");
-});
+test.each(["Decide", "ItemDetail"])(
+  "%s invites the questions for an unscored item",
+  async (route) => {
+    const [{ id }] = await seed({ state: "ready" });
+    await launch(`/screens/${route}?id=${id}`);
+    await tap("Answer 4 questions");
+    await answer(FIFTY);
+    await tap("Done");
+    await tap("Answer again");
+    await answer(["Daily", "Yes", "Yes", "No"]);
+    see("50 at first, 60 now");
+  },
+);
 
 test("answers are frozen after a decision", async () => {
   const { id } = await openQuestions({ state: "bought", score: 50 });
@@ -147,12 +188,23 @@ test("answers are frozen after a decision", async () => {
 test.each([
   [["glad", "regret"], null],
   [["glad", "regret", "unsure"], "Glad of 1 of 3 buys you scored 40 to 69."],
-])("with regret answers %j in the band, the record reads %s", async (regrets, line) => {
-  const buys = regrets.map((regret) => ({ state: "bought", score: 65, regret }));
-  await openQuestions({}, ...buys, { state: "bought", score: 75, regret: "glad" });
-  await answer(FIFTY);
-  expect(screen.queryByText(/^Glad of/)?.props.children ?? null).toBe(line);
-});
+])(
+  "with regret answers %j in the band, the record reads %s",
+  async (regrets, line) => {
+    const buys = regrets.map((regret) => ({
+      state: "bought",
+      score: 65,
+      regret,
+    }));
+    await openQuestions({}, ...buys, {
+      state: "bought",
+      score: 75,
+      regret: "glad",
+    });
+    await answer(FIFTY);
+    expect(screen.queryByText(/^Glad of/)?.props.children ?? null).toBe(line);
+  },
+);
 
 test("a failed save keeps the answers for another try", async () => {
   await openQuestions({});

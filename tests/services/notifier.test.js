@@ -3,9 +3,146 @@ import { Platform } from "react-native";
 import { decideItem } from "../../services/commands/decisions";
 import { changeSettings } from "../../services/commands/settings";
 import Notifier from "../../services/notifier";
+import { permissionStore } from "../../services/notifier/syncNotifications";
 import { sync, syncEffects } from "../../services/sync";
 import { seed } from "../support/data";
 import { resetSystem, system } from "../support/doubles/notifications";
 import { DAY, HOUR, START } from "../support/time";
 
-jest.mock("../../services/notifier", () => jest.requireActual("../../services/notifier"));
+jest.mock("../../services/notifier", () =>
+  jest.requireActual("../../services/notifier"),
+);
+jest.mock(
+  "expo-notifications/build/NotificationScheduler",
+  () => require("../support/doubles/notifications").scheduler,
+);
+jest.mock(
+  "expo-notifications/build/NotificationPresenterModule",
+  () => require("../support/doubles/notifications").presenter,
+);
+jest.mock(
+  "expo-notifications/build/NotificationPermissionsModule",
+  () => require("../support/doubles/notifications").permissions,
+);
+jest.mock(
+  "expo-notifications/build/BadgeModule",
+  () => require("../support/doubles/notifications").badge,
+);
+jest.mock(
+  "expo-notifications/build/NotificationCategoriesModule",
+  () => require("../support/doubles/notifications").categories,
+);
+jest.mock(
+  "expo-notifications/build/NotificationChannelManager",
+  () => require("../support/doubles/notifications").channels,
+);
+jest.mock(
+  "expo-notifications/build/NotificationsEmitterModule",
+  () => require("../support/doubles/notifications").emitter,
+);
+jest.mock(
+  "expo-notifications/build/DevicePushTokenAutoRegistration.fx",
+  () => ({}),
+);
+
+beforeEach(resetSystem);
+
+test("schedules a reminder whose buttons all open the app, and the summary for Monday 09:00", async () => {
+  const [{ id }] = await seed({});
+  await sync();
+
+  const { content, trigger } = system.scheduled.get(id);
+  expect(trigger).toMatchObject({ type: "date", timestamp: START + 3 * DAY });
+  expect(system.categories.get(content.categoryIdentifier)).toMatchObject(
+    ["Skip it", "Buy it", "Wait a day"].map((buttonTitle) => ({
+      buttonTitle,
+      options: { opensAppToForeground: true },
+    })),
+  );
+  expect(system.scheduled.get("weekly-summary").trigger).toMatchObject({
+    type: "weekly",
+    weekday: 2,
+    hour: 9,
+    minute: 0,
+  });
+});
+
+test("keeps the soonest 63 reminders and the summary, and tops up", async () => {
+  const items = await seed(
+    ...Array.from({ length: 70 }, (_, index) => ({
+      stashedAt: START - index * HOUR,
+    })),
+  );
+  const soonest = items.map(({ id }) => id).reverse();
+  const expected = (from) =>
+    new Set([...soonest.slice(from, from + 63), "weekly-summary"]);
+  await sync();
+  expect(new Set(system.scheduled.keys())).toEqual(expected(0));
+
+  await decideItem(soonest[0], "skipped");
+  await syncEffects();
+  expect(new Set(system.scheduled.keys())).toEqual(expected(1));
+
+  await changeSettings({ notifyDue: false });
+  await syncEffects();
+  expect([...system.scheduled.keys()]).toEqual(["weekly-summary"]);
+});
+
+test("a reminder due within the second is still accepted, and one that is late is left to arrive", async () => {
+  const [{ id }] = await seed({ stashedAt: START - 3 * DAY + 300 });
+  await sync();
+  jest.setSystemTime(START + 500);
+  await sync();
+  expect(system.scheduled.get(id).trigger.timestamp).toBe(START + 1000);
+  expect(system.badge).toBe(1);
+});
+
+test("an unread summary stays in the tray when nothing is ready", async () => {
+  await seed();
+  system.presented = [
+    { request: { identifier: "weekly-summary", content: {} } },
+  ];
+  await sync();
+  expect(system.presented).toHaveLength(1);
+});
+
+test.each([
+  [
+    { status: "undetermined", granted: false, canAskAgain: true },
+    "undetermined",
+  ],
+  [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
+  [{ status: "denied", granted: true, canAskAgain: true }, "denied"],
+])(
+  "the system's %j is %s, and nothing is scheduled",
+  async (permission, status) => {
+    await seed({});
+    system.permission = permission;
+    await sync();
+    expect(permissionStore.getState().status).toBe(status);
+    expect(system.scheduled.size).toBe(0);
+  },
+);
+
+test("hears the press that launched the app once, with its delivery time in milliseconds", () => {
+  const dueAt = new Date(START).toISOString();
+  const isIos = Platform.OS === "ios";
+  system.lastResponse = {
+    actionIdentifier: "skip",
+    notification: {
+      date: isIos ? START / 1000 : START,
+      request: {
+        identifier: "a",
+        content: isIos
+          ? { data: { dueAt } }
+          : { dataString: JSON.stringify({ dueAt }) },
+      },
+    },
+  };
+  const listener = jest.fn();
+  Notifier.onResponse(listener)();
+  Notifier.onResponse(listener)();
+  expect(listener.mock.calls).toEqual([
+    [{ id: "a", dueAt, action: "skip", deliveredAt: START }],
+  ]);
+});

@@ -21,24 +21,34 @@ export const scheduler = {
     if (Platform.OS === "android" && !system.channels.has(trigger.channelId)) {
       throw new Error(`No channel ${trigger.channelId}`);
     }
-    if (content.categoryIdentifier && !system.categories.has(content.categoryIdentifier)) {
+    if (
+      content.categoryIdentifier &&
+      !system.categories.has(content.categoryIdentifier)
+    ) {
       throw new Error(`No category ${content.categoryIdentifier}`);
     }
-    if (Platform.OS === "ios" && Math.floor(trigger.timestamp / 1000) * 1000 <= Date.now()) {
+    if (
+      Platform.OS === "ios" &&
+      Math.floor(trigger.timestamp / 1000) * 1000 <= Date.now()
+    ) {
       throw new Error("time interval must be greater than 0");
     }
     system.scheduled.set(identifier, { identifier, content, trigger });
-    if (system.scheduled.size > IOS_LIMIT) throw new Error("iOS would drop a notification");
+    if (system.scheduled.size > IOS_LIMIT)
+      throw new Error("iOS would drop a notification");
     return identifier;
   },
-  cancelScheduledNotificationAsync: async (identifier) => void system.scheduled.delete(identifier),
+  cancelScheduledNotificationAsync: async (identifier) =>
+    void system.scheduled.delete(identifier),
   getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
 };
 
 export const presenter = {
   getPresentedNotificationsAsync: async () => system.presented,
   async dismissNotificationAsync(identifier) {
-    system.presented = system.presented.filter(({ request }) => request.identifier !== identifier);
+    system.presented = system.presented.filter(
+      ({ request }) => request.identifier !== identifier,
+    );
   },
 };
 
@@ -56,7 +66,8 @@ export const badge = {
 };
 
 export const categories = {
-  setNotificationCategoryAsync: async (identifier, actions) => void system.categories.set(identifier, actions),
+  setNotificationCategoryAsync: async (identifier, actions) =>
+    void system.categories.set(identifier, actions),
 };
 
 export const channels = {
