@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup } from "@testing-library/react-native";
 import { closeDatabase } from "../../services/db/connection";
 import { clearFlags } from "../../services/flags";
-import { forgetArmed } from "../../services/notifier/syncNotifications";
 import { resetFileSystem } from "./doubles/fileSystem";
 import { resetNotifier } from "./doubles/notifier";
 import { resetSqlite } from "./doubles/sqlite";
@@ -92,7 +91,8 @@ afterEach(async () => {
   await closeDatabase();
   resetSqlite();
   resetFileSystem();
-  forgetArmed();
+  // Required late, so that a test file can still choose another Notifier.
+  require("../../services/notifier/syncNotifications").forgetArmed();
   await clearFlags();
   await AsyncStorage.clear();
   expect(require("../../services/report").mock.calls).toEqual([]);
