@@ -1,3 +1,4 @@
+import { fitTitle } from "../rules/autofill";
 import {
   extractProduct,
   MAX_PAGE_SIZE,
@@ -19,7 +20,7 @@ export const readTab = async () => {
   // Minor units mean nothing without their currency.
   return {
     url,
-    title,
+    title: fitTitle(title) || null,
     priceMinor: currency && priceMinor,
     currency,
     image: imageUrl,

@@ -28,12 +28,17 @@ const useBlankItem = () => {
   };
 };
 
-const AddItem = ({ draftId }) => {
+/** `share` is what `readShare` gave. `onDraft` replaces the usual answer to a full stash. */
+const AddItem = ({ draftId, share, onDraft, children }) => {
   const blank = useBlankItem();
   const drafts = useOverview("drafts");
   const [item] = useState(
     () =>
-      drafts.find(({ id }) => id === draftId) ?? { ...blank, id: randomUUID() },
+      drafts.find(({ id }) => id === draftId) ?? {
+        ...blank,
+        ...share?.fields,
+        id: randomUUID(),
+      },
   );
   const [twin, setTwin] = useState(null);
   const [isAtLimit, setAtLimit] = useState(false);
@@ -50,11 +55,14 @@ const AddItem = ({ draftId }) => {
     const outcome = await stashItem(fields);
     // Stashed or kept as a draft, nothing in the form is unsaved now.
     resetForm({ values, isSubmitting: true });
-    if (outcome === "draft") return setAtLimit(true);
-    router.replace({
-      pathname: "/screens/WorthIt",
-      params: { id: item.id, justSaved: "1" },
-    });
+    if (outcome === "stashed") {
+      router.replace({
+        pathname: "/screens/WorthIt",
+        params: { id: item.id, justSaved: "1" },
+      });
+    } else if (onDraft) onDraft();
+    else setAtLimit(true);
+    return outcome;
   };
 
   const saveAnyway = () => {
@@ -67,9 +75,11 @@ const AddItem = ({ draftId }) => {
     <ItemForm
       title={t("form.addTitle")}
       item={item}
+      share={share}
       formRef={form}
       onSubmit={(...args) => attempt(stash(...args))}
     >
+      {children}
       {twin && (
         <DuplicateDialog
           twin={twin}

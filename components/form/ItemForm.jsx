@@ -7,13 +7,15 @@ import Screen from "../shell/Screen";
 import Button from "../ui/Button";
 import ItemFields from "./ItemFields";
 import LeaveGuard from "./LeaveGuard";
+import useAutofill from "./useAutofill";
 
-/** The form screen for a new item, a draft or a stashed one. `children` go above the fields. */
-const ItemForm = ({ title, item, formRef, onSubmit, children }) => {
+/** The form screen for a new item, a `share`, a draft or a stashed one. `children` go above the fields. */
+const ItemForm = ({ title, item, share, formRef, onSubmit, children }) => {
   const locale = deviceLocale();
   const [initialValues] = useState(() => toFormValues(item, locale));
   const schema = useMemo(() => itemSchema(locale), [locale]);
   const scroller = useRef(null);
+  const autofill = useAutofill({ item, formRef, share });
 
   const save = async ({ submitForm, validateForm }) => {
     const { customDays, ...errorsAbove } = await validateForm();
@@ -27,8 +29,11 @@ const ItemForm = ({ title, item, formRef, onSubmit, children }) => {
     <Formik
       innerRef={formRef}
       initialValues={initialValues}
+      // What came with a share is checked at once, like something typed.
+      initialTouched={share && { link: true, title: Boolean(item.title) }}
+      validateOnMount={Boolean(share)}
       validationSchema={schema}
-      onSubmit={onSubmit}
+      onSubmit={(...args) => autofill.trackSave(onSubmit(...args))}
     >
       {(form) => (
         <Screen
@@ -44,7 +49,11 @@ const ItemForm = ({ title, item, formRef, onSubmit, children }) => {
           }
         >
           {children}
-          <ItemFields item={item} />
+          <ItemFields
+            item={item}
+            autofill={autofill}
+            compact={Boolean(share)}
+          />
           <LeaveGuard />
         </Screen>
       )}

@@ -1,6 +1,5 @@
 import { useFormikContext } from "formik";
-import { useEffect } from "react";
-import { pickPhoto, releasePhoto } from "../../services/photos";
+import { pickPhoto } from "../../services/photos";
 import { t } from "../../utils/i18n";
 import Photo from "../item/Photo";
 import { attempt } from "../store/notices";
@@ -10,9 +9,6 @@ import Inline from "../ui/Inline";
 const PhotoField = () => {
   const { values, setFieldValue } = useFormikContext();
   const { imageUri } = values;
-
-  // A photo that leaves the form is deleted, unless an item or a draft has it by then.
-  useEffect(() => () => void (imageUri && releasePhoto(imageUri)), [imageUri]);
 
   const choose = async () => {
     const picked = await attempt(pickPhoto(), t("form.photoFailed"));

@@ -1,11 +1,24 @@
-import { Stack } from "expo-router";
+import { router, Stack } from "expo-router";
+import { useEffect } from "react";
+import { onHandOver } from "../../services/incoming/handOver";
 import useUndoAnnouncements from "../decide/useUndoAnnouncements";
 import useReminderLinks from "./useReminderLinks";
 
 const AppStack = () => {
   useReminderLinks();
   useUndoAnnouncements();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  useEffect(() => onHandOver((route) => router.push(route)), []);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      {/* Each share gets its own sheet, so a second one loses nothing typed in the first. */}
+      <Stack.Screen
+        name="share"
+        dangerouslySingular={(_, params) => JSON.stringify(params)}
+        options={{ animation: "slide_from_bottom" }}
+      />
+    </Stack>
+  );
 };
 
 export default AppStack;

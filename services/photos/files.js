@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
 // Resolved on each use, because iOS moves the app's folder on update.
@@ -14,4 +15,15 @@ export const fileUri = async (name) => new File(folder(), name).uri;
 export const deleteFile = async (name) => {
   const file = new File(folder(), name);
   if (file.exists) file.delete();
+};
+
+/** Gives `work` the address of a file that holds `bytes` until it is done. */
+export const withTemporaryFile = async (bytes, work) => {
+  const file = new File(Paths.cache, randomUUID());
+  try {
+    file.write(bytes);
+    return await work(file.uri);
+  } finally {
+    if (file.exists) file.delete();
+  }
 };

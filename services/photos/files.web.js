@@ -18,3 +18,8 @@ export const deleteFile = async (name) => {
   URL.revokeObjectURL(await fileUri.cache.get(name));
   fileUri.cache.delete(name);
 };
+
+export const withTemporaryFile = (bytes, work) => {
+  const uri = URL.createObjectURL(new Blob([bytes]));
+  return work(uri).finally(() => URL.revokeObjectURL(uri));
+};

@@ -11,21 +11,23 @@ const MAX_SIDE = 600;
 // Photos in an open form, which no record points to yet.
 const held = new Set();
 
-const shrink = async (uri) => {
+const shrink = async (uri, format) => {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > MAX_SIDE) {
     const side = image.width >= image.height ? "width" : "height";
     image = await context.resize({ [side]: MAX_SIDE }).renderAsync();
   }
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 }))
-    .uri;
+  return (await image.saveAsync({ format, compress: 0.85 })).uri;
 };
 
 /** Stores a resized copy and gives its file name. Call `releasePhoto` once it is saved or dropped. */
-export const storePhoto = async (uri) => {
-  const small = await shrink(uri);
-  const name = `${randomUUID()}.jpg`;
+export const storePhoto = async (uri, mimeType) => {
+  // JPEG would turn the clear ground of a cut-out black.
+  const mayBeClear = /png|webp|gif|avif/i.test(mimeType);
+  const format = mayBeClear ? SaveFormat.PNG : SaveFormat.JPEG;
+  const small = await shrink(uri, format);
+  const name = `${randomUUID()}.${format}`;
   held.add(name);
   // Listed before it exists, so that a crash can't leave a file that nothing knows of.
   await read((db) => insert(db, "loosePhotos", { name }));
@@ -38,7 +40,7 @@ export const pickPhoto = async () => {
   const { canceled, assets } = await launchImageLibraryAsync({
     mediaTypes: ["images"],
   });
-  return canceled ? null : storePhoto(assets[0].uri);
+  return canceled ? null : storePhoto(assets[0].uri, assets[0].mimeType);
 };
 
 /** Deletes the files that have lost their last item or draft. */

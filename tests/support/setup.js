@@ -39,6 +39,20 @@ jest.mock("expo-haptics/src/ExpoHaptics", () => ({
   impactAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
+// Seeing Node's Buffer, this library would trust Expo's TextDecoder, which knows only UTF-8.
+jest.mock("../../node_modules/@exodus/bytes/fallback/platform.native", () => {
+  const { Buffer: nodeBuffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const phone = jest.requireActual(
+    "../../node_modules/@exodus/bytes/fallback/platform.native",
+  );
+  globalThis.Buffer = nodeBuffer;
+  return phone;
+});
+jest.mock("expo-clipboard", () => require("./doubles/clipboard"));
+jest.mock("expo-image-manipulator", () =>
+  require("./doubles/imageManipulator"),
+);
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn() }));
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/lib/module/mock"),

@@ -1,0 +1,3 @@
+import { routeOfSystemLink } from "../services/incoming/systemLink";
+
+export const redirectSystemPath = ({ path }) => routeOfSystemLink(path);
