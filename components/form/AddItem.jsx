@@ -58,7 +58,8 @@ const AddItem = ({ draftId, share, onDraft, children }) => {
     if (outcome === "stashed") {
       router.replace({
         pathname: "/screens/WorthIt",
-        params: { id: item.id, justSaved: "1" },
+        // A share may have opened over another form, so its questions lead back there.
+        params: { id: item.id, ...(!share && { justSaved: "1" }) },
       });
     } else if (onDraft) onDraft();
     else setAtLimit(true);

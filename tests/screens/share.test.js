@@ -39,13 +39,16 @@ test("a share before onboarding is saved, and onboarding follows", async () => {
 describe("once onboarded", () => {
   beforeEach(() => seed());
 
-  test("a second share keeps what was typed in the first, and an untouched one closes at once", async () => {
+  test("later shares, closed or saved, keep what was typed in the first", async () => {
     await launch();
     await shareToOpenApp("A new bike");
     await type("Price", "300");
     await shareToOpenApp(shop.lamp);
     await untilPhoto();
     await tap("Close");
+    await shareToOpenApp("Tin mug");
+    await tap("Save");
+    await tap("Not now");
     expect([valueOf("Name"), valueOf("Price")]).toEqual(["A new bike", "300"]);
   });
 
