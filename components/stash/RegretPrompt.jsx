@@ -13,8 +13,7 @@ const RegretPrompt = ({ item, position }) => {
   return (
     <Card>
       <Touchable
-        label={item.title}
-        hint={facts}
+        label={`${item.title}, ${facts}`}
         onPress={() => openScreen("ItemDetail", { id: item.id })}
       >
         <ItemLine item={item} detail={facts} />

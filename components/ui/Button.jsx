@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { GUTTER, RADIUS } from "../Theme";
 import Icon from "./Icon";
+import { asCaption } from "./platform";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -28,7 +29,7 @@ const Button = ({
   return (
     <Touchable
       label={label}
-      hint={caption}
+      caption={caption}
       disabled={disabled || locked}
       style={[
         styles.button,
@@ -46,7 +47,7 @@ const Button = ({
         </Text>
       </View>
       {caption && (
-        <Text variant="caption" tone={tone} center>
+        <Text variant="caption" tone={tone} center {...asCaption}>
           {caption}
         </Text>
       )}

@@ -2,21 +2,27 @@ import { StyleSheet, View } from "react-native";
 import { GAP, GUTTER } from "../Theme";
 import Icon from "./Icon";
 import Inline from "./Inline";
+import { asCaption } from "./platform";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
 /** A line in a `Section`. With `onPress` it is a button, and ends in a chevron unless given `trailing`. */
 const Row = ({ icon, label, detail, value, danger, trailing, ...props }) => {
+  const captionProps = props.onPress && asCaption;
   const content = (
     <>
       {icon && <Icon name={icon} tone={danger ? "red" : "green"} />}
       <View style={styles.text}>
         <Inline spread>
           <Text tone={danger ? "red" : "ink"}>{label}</Text>
-          {value && <Text tone="muted">{value}</Text>}
+          {value && (
+            <Text tone="muted" {...captionProps}>
+              {value}
+            </Text>
+          )}
         </Inline>
         {detail && (
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone="muted" {...captionProps}>
             {detail}
           </Text>
         )}
@@ -27,7 +33,7 @@ const Row = ({ icon, label, detail, value, danger, trailing, ...props }) => {
   return props.onPress ? (
     <Touchable
       label={label}
-      hint={[value, detail].filter(Boolean).join(". ")}
+      caption={[value, detail].filter(Boolean).join(". ")}
       style={styles.row}
       {...props}
     >

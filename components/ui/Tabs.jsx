@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Inline from "./Inline";
+import { asCaption } from "./platform";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -20,7 +21,7 @@ const Tabs = ({ tabs, value, onChange }) => {
             key={tab.value}
             role="tab"
             label={tab.label}
-            hint={tab.hint}
+            caption={tab.hint}
             aria-selected={selected}
             onPress={() => onChange(tab.value)}
             style={[
@@ -39,7 +40,12 @@ const Tabs = ({ tabs, value, onChange }) => {
               <View
                 style={[styles.badge, { backgroundColor: colors.greenTint }]}
               >
-                <Text variant="caption" weight="bold" tone="green">
+                <Text
+                  variant="caption"
+                  weight="bold"
+                  tone="green"
+                  {...asCaption}
+                >
                   {tab.badge}
                 </Text>
               </View>

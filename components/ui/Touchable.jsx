@@ -1,13 +1,24 @@
 import { Pressable, StyleSheet } from "react-native";
 import { TOUCH } from "../Theme";
-import { describedAs, keyboardPress } from "./platform";
+import { describedAs, keyboardPress, namedByText } from "./platform";
 
-/** The base of every control: a role, a label, a thumb-sized target and a pressed look. */
-const Touchable = ({ role = "button", label, hint, style, ...props }) => (
+/**
+ * The base of every control: a role, a label, a thumb-sized target and a pressed look.
+ * `hint` and `caption` are both read after the label. A caption is also on screen, in children
+ * marked `asCaption`.
+ */
+const Touchable = ({
+  role = "button",
+  label,
+  hint,
+  caption,
+  style,
+  ...props
+}) => (
   <Pressable
     role={role}
-    aria-label={label}
-    {...(hint && describedAs(hint))}
+    {...(caption ? namedByText(label) : { "aria-label": label })}
+    {...describedAs(caption || hint)}
     {...(role !== "button" && !props.disabled && keyboardPress(props.onPress))}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     {...props}

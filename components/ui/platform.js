@@ -19,7 +19,11 @@ export const announce = (message) =>
   });
 
 /** Props that give a control a description, read after its label. */
-export const describedAs = (text) => ({ accessibilityHint: text });
+export const describedAs = (text) => ({ accessibilityHint: text || undefined });
+
+/** Props for a control whose label is its main text, and for the captions beside that text. */
+export const namedByText = (label) => ({ "aria-label": label });
+export const asCaption = {};
 
 /** Props that let a keyboard reach a scrolling area, or press a control that is not a button. */
 export const keyboardScroll = {};

@@ -16,8 +16,15 @@ export const announce = () => {};
 
 // react-native-web passes no description through, so it is set on the element.
 export const describedAs = (text) => ({
-  ref: (element) => element?.setAttribute("aria-description", text ?? ""),
+  ref: (element) => {
+    if (element) element.ariaDescription = text || null;
+  },
 });
+
+// An aria-label must repeat all visible text (WCAG 2.5.3), so here the name comes from the main
+// text, and captions reach screen readers as the description.
+export const namedByText = () => ({});
+export const asCaption = { "aria-hidden": true };
 
 export const keyboardScroll = { tabIndex: 0 };
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
+import { asCaption } from "../ui/platform";
 import Text from "../ui/Text";
 
 const AnswerOption = ({ label, help, checked, ...props }) => {
@@ -16,7 +17,7 @@ const AnswerOption = ({ label, help, checked, ...props }) => {
       <Card
         role="radio"
         label={label}
-        hint={help}
+        caption={help}
         aria-checked={checked}
         style={[
           styles.option,
@@ -27,7 +28,7 @@ const AnswerOption = ({ label, help, checked, ...props }) => {
         <View style={styles.text}>
           <Text weight="semibold">{label}</Text>
           {help && (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" {...asCaption}>
               {help}
             </Text>
           )}

@@ -26,7 +26,7 @@ const findClipped = (page) =>
     )
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
-        if (width === 0 || element.closest("[aria-hidden=true]")) return false;
+        if (width === 0) return false;
         const spills =
           element.dir === "auto" &&
           element.tagName !== "INPUT" &&

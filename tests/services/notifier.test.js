@@ -45,6 +45,12 @@ jest.mock(
   () => ({}),
 );
 
+jest.mock(
+  "expo-notifications/build/NotificationChannelGroupManager",
+  () => ({}),
+);
+jest.mock("expo-notifications/build/TopicSubscriptionModule", () => ({}));
+
 beforeEach(resetSystem);
 
 test("schedules a reminder whose buttons all open the app, and the summary for Monday 09:00", async () => {
