@@ -1,5 +1,6 @@
 import moment from "moment";
 import { MINUTE_MS } from "../utils/dates";
+import { lastWeekOf } from "./weekly";
 
 /** iOS keeps 64 pending notifications, and one is the weekly summary's. */
 export const MAX_DUE_REMINDERS = 63;
@@ -15,6 +16,18 @@ export const nextWeeklyAt = (now) => {
   ).valueOf();
 };
 
-/** Android may deliver an inexact alarm late, and re-arming it meanwhile would lose it. */
-export const mayWeeklyBeLate = (now) =>
-  nextWeeklyAt(now - 120 * MINUTE_MS) <= now;
+/**
+ * Android may deliver an inexact alarm late, and re-arming it meanwhile would lose it. That holds
+ * only for an alarm first set (for `armedAt`) in this time zone and before the clock's time.
+ */
+export const mayWeeklyBeLate = (armedAt, now) =>
+  nextWeeklyAt(now - 120 * MINUTE_MS) <= now &&
+  armedAt <= now &&
+  nextWeeklyAt(armedAt - 1) === armedAt;
+
+/**
+ * The week that had just ended at a delivery. Read on the world's earliest clock, Monday 09:00
+ * anywhere is past Sunday, so travel between the delivery and the tap changes nothing.
+ */
+export const weekAnnouncedAt = (deliveredAt) =>
+  lastWeekOf(moment(deliveredAt).utcOffset("+14:00").format("YYYY-MM-DD"));

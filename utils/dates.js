@@ -11,7 +11,10 @@ export const toIso = (time) => new Date(time).toISOString();
 /** The device's calendar date at an instant, as "YYYY-MM-DD". */
 export const localDay = (time) => moment(time).format(DAY_FORMAT);
 
-export const nextMidnight = (time) => moment(time).endOf("day").valueOf() + 1;
+/** The last instant of a date, or of an instant's date, on the device's clock. */
+export const endOfDay = (time) => moment(time).endOf("day").valueOf();
+
+export const nextMidnight = (time) => endOfDay(time) + 1;
 
 // Calendar dates have no zone. Doing their arithmetic in UTC keeps clock changes out of it.
 const calendar = (day) => moment.utc(day, DAY_FORMAT, true);

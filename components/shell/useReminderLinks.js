@@ -1,9 +1,8 @@
 import { useEffect } from "react";
-import { WEEKLY_ID } from "../../rules/reminders";
+import { weekAnnouncedAt, WEEKLY_ID } from "../../rules/reminders";
 import { actOnReminder } from "../../services/commands/decisions";
 import { feel } from "../../services/haptics";
 import Notifier from "../../services/notifier";
-import { addDays, localDay, mondayOf } from "../../utils/dates";
 import { attempt } from "../store/notices";
 import { goHome, openScreen } from "./routes";
 
@@ -11,10 +10,7 @@ const OUTCOMES = { skip: "skipped", buy: "bought" };
 
 const destinationOf = async ({ id, dueAt, action, deliveredAt }) => {
   if (id === WEEKLY_ID) {
-    return [
-      "WeeklySummary",
-      { week: addDays(mondayOf(localDay(deliveredAt)), -7) },
-    ];
+    return ["WeeklySummary", { week: weekAnnouncedAt(deliveredAt) }];
   }
   const applied =
     action && (await attempt(actOnReminder(id, { action, dueAt })))?.value;

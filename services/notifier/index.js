@@ -1,10 +1,12 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import {
+  nextWeeklyAt,
   REMINDER_ACTIONS,
   WEEKLY_HOUR,
   WEEKLY_ID,
 } from "../../rules/reminders";
+import { toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import clock from "../clock";
 
@@ -98,7 +100,10 @@ const Notifier = {
     await prepare();
     await Notifications.scheduleNotificationAsync({
       identifier: WEEKLY_ID,
-      content,
+      content: {
+        ...content,
+        data: { dueAt: toIso(nextWeeklyAt(clock.now())) },
+      },
       trigger: {
         type: WEEKLY,
         weekday: MONDAY,

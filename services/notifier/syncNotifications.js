@@ -77,13 +77,13 @@ const syncDue = async (isOn, readyCount, pending, delivered) => {
   }
 };
 
-const syncWeekly = async (isOn, isPending) => {
-  if (!isOn) return isPending && Notifier.cancel(WEEKLY_ID);
+const syncWeekly = async (isOn, pending) => {
+  if (!isOn) return pending && Notifier.cancel(WEEKLY_ID);
   // This instant moves with travel and with a changed clock, which Android's alarm does not.
   const now = clock.now();
   const at = nextWeeklyAt(now);
-  if (isPending && (armed.get(WEEKLY_ID) === at || mayWeeklyBeLate(now)))
-    return;
+  if (pending && armed.get(WEEKLY_ID) === at) return;
+  if (pending && mayWeeklyBeLate(Date.parse(pending.dueAt), now)) return;
   await Notifier.scheduleWeekly({
     title: t("notifications.weeklyTitle"),
     body: t("notifications.weeklyBody"),
@@ -109,7 +109,7 @@ export const syncNotifications = async ({ settings, counts }) => {
   );
   await syncWeekly(
     allowed && settings.notifyWeekly && settings.onboarded,
-    !pending.every(isItem),
+    pending.find(({ id }) => id === WEEKLY_ID),
   );
   await Notifier.setBadge(counts.ready);
 };
