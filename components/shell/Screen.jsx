@@ -102,7 +102,7 @@ const Screen = ({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { padding: GUTTER, gap: GAP },
+  content: { flexGrow: 1, padding: GUTTER, gap: GAP },
   footer: { paddingHorizontal: GUTTER, paddingVertical: GAP, gap: 8 },
 });
 

@@ -5,7 +5,7 @@ import useOverview from "../store/useOverview";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
 
-const MoneyKept = () => {
+const MoneyKept = ({ testID = "money-kept", children }) => {
   const kept = useOverview("kept");
   const source = [
     t("stash.keptFrom", { count: kept.count }),
@@ -16,10 +16,11 @@ const MoneyKept = () => {
       <Text variant="small" tone="muted">
         {t("stash.moneyKept")}
       </Text>
-      <TotalFigure testID="money-kept" total={kept} />
+      <TotalFigure testID={testID} total={kept} />
       <Text variant="small" tone="muted">
         {source.filter(Boolean).join(" · ")}
       </Text>
+      {children}
     </Card>
   );
 };

@@ -8,6 +8,7 @@ import useOverview from "../store/useOverview";
 import { GAP, GUTTER, RADIUS } from "../Theme";
 import Button from "../ui/Button";
 import Tabs from "../ui/Tabs";
+import LastWeekCard from "../weekly/LastWeekCard";
 import Drafts from "./Drafts";
 import HistoryFilters from "./HistoryFilters";
 import MoneyKept from "./MoneyKept";
@@ -54,6 +55,7 @@ const StashScreen = () => {
         header={
           <>
             <MoneyKept />
+            <LastWeekCard />
             <NotificationBanner />
             <Tabs tabs={tabs} value={tab} onChange={setTab} />
             {tab === "history" && counts.decided > 0 && (

@@ -1,0 +1,106 @@
+import {
+  amountChanges,
+  EVENTS,
+  lastWeekOf,
+  sundayOf,
+} from "../../rules/weekly";
+import { allAmounts, formatDay, money, shortDay } from "../../services/format";
+import { mondayOf } from "../../utils/dates";
+import { t } from "../../utils/i18n";
+
+export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
+
+/** "current", "last" or "earlier". */
+export const recencyOf = (week, today) => {
+  if (week === mondayOf(today)) return "current";
+  return week === lastWeekOf(today) ? "last" : "earlier";
+};
+
+/** "28 Dec – 3 Jan", from the Monday `week` to the end of `lastWeek`. */
+export const weekRange = (week, lastWeek = week) =>
+  t("weekly.range", {
+    from: formatDay(week, {
+      day: "numeric",
+      month: "short",
+      ...(week.slice(0, 4) !== lastWeek.slice(0, 4) && { year: "numeric" }),
+    }),
+    to: shortDay(sundayOf(lastWeek)),
+  });
+
+export const weekday = (day) => formatDay(day, { weekday: "long" });
+
+export const unpricedNote = ({ unpriced }) =>
+  unpriced > 0 && t("common.unpriced", { count: unpriced });
+
+/** "3 items · $163.00 · 1 with no price". */
+export const totalFacts = (total) =>
+  joinFacts([
+    t("weekly.items", { count: total.count }),
+    total.count > total.unpriced && allAmounts(total),
+    unpricedNote(total),
+  ]);
+
+/** "6 stashed · 3 skipped", leaving out what did not happen. */
+export const eventCounts = (totals) =>
+  joinFacts(
+    EVENTS.filter((event) => totals[event].count > 0).map((event) =>
+      t(`weekly.counted.${event}`, { count: totals[event].count }),
+    ),
+  );
+
+const priced = (key, total) =>
+  total.count > total.unpriced && t(key, { amount: allAmounts(total) });
+
+export const keptAmount = ({ skipped }) => priced("weekly.keptAmount", skipped);
+
+/** A day of the chart in words. */
+export const dayFacts = (day) =>
+  joinFacts([
+    keptAmount(day),
+    priced("weekly.spentAmount", day.bought),
+    eventCounts(day),
+    unpricedNote({ unpriced: day.skipped.unpriced + day.bought.unpriced }),
+  ]) || t("weekly.chart.nothing");
+
+/** "2 more", "1 fewer" or "the same". */
+export const countChange = (total, before) => {
+  const change = total.count - before.count;
+  if (change === 0) return t("weekly.change.same");
+  return t(`weekly.change.${change > 0 ? "more" : "fewer"}`, {
+    amount: Math.abs(change),
+  });
+};
+
+/** "$41.00 more than the week before", or null when neither week has a skip. */
+export const keptChange = ({ totals, before, isCurrent }, today) => {
+  if (!before || totals.skipped.count + before.skipped.count === 0) return null;
+  const then = isCurrent
+    ? t("weekly.change.sameDays", { weekday: weekday(today) })
+    : t("weekly.change.weekBefore");
+  const changes = amountChanges(totals.skipped, before.skipped)
+    .map(({ minor, currency }) =>
+      t(`weekly.change.${minor > 0 ? "more" : "less"}`, {
+        amount: money(Math.abs(minor), currency),
+      }),
+    )
+    .join(t("weekly.change.and"));
+  return t(`weekly.change.${changes ? "different" : "unchanged"}`, {
+    changes,
+    then,
+  });
+};
+
+/** A week as a message. It is made of totals only, so it names no item. */
+export const weekAsText = ({ week, isCurrent, totals }) =>
+  [
+    t(`weekly.share.${isCurrent ? "headingSoFar" : "heading"}`, {
+      range: weekRange(week),
+    }),
+    t("weekly.share.kept", { amount: allAmounts(totals.skipped) }),
+    ...EVENTS.map((event) =>
+      t("weekly.share.line", {
+        label: t(`weekly.lists.${event}`),
+        facts: totalFacts(totals[event]),
+      }),
+    ),
+  ].join("\n");
