@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
-import { allAmounts } from "../../services/format";
+import { money, otherAmounts } from "../../services/format";
 import { t } from "../../utils/i18n";
 import MoneyKept from "../stash/MoneyKept";
 import { GAP } from "../Theme";
@@ -13,12 +13,19 @@ const KeptTotals = ({ keptThisMonth }) => {
   return (
     <MoneyKept testID="kept-all-time">
       <Inline spread style={[styles.month, { borderColor: colors.track }]}>
-        <Text tone="muted">
+        <Text variant="small" tone="muted">
           {joinFacts([t("progress.thisMonth"), unpricedNote(keptThisMonth)])}
         </Text>
-        <Text testID="kept-this-month" weight="semibold" amount>
-          {allAmounts(keptThisMonth)}
-        </Text>
+        <Inline testID="kept-this-month" style={styles.amounts}>
+          <Text variant="title" amount>
+            {money(keptThisMonth.minor, keptThisMonth.currency)}
+          </Text>
+          {keptThisMonth.others.length > 0 && (
+            <Text variant="small" tone="muted" amount>
+              {otherAmounts(keptThisMonth)}
+            </Text>
+          )}
+        </Inline>
       </Inline>
     </MoneyKept>
   );
@@ -26,6 +33,7 @@ const KeptTotals = ({ keptThisMonth }) => {
 
 const styles = StyleSheet.create({
   month: { marginTop: GAP, paddingTop: GAP, borderTopWidth: 1 },
+  amounts: { alignItems: "baseline", maxWidth: "100%" },
 });
 
 export default KeptTotals;

@@ -84,8 +84,8 @@ const EventTiles = ({ summary: { week, totals, before } }) => {
 const styles = StyleSheet.create({
   tiles: { gap: TILE_GAP },
   across: { flexDirection: "row" },
-  tile: { padding: GAP, gap: 0 },
-  third: { flex: 1, justifyContent: "flex-start" },
+  tile: { padding: GAP, gap: 0, justifyContent: "flex-start" },
+  third: { flex: 1 },
   wide: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -7,6 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { GAP } from "../Theme";
+import { endPress } from "./endPress";
 
 const SWIPE_DISTANCE = 64;
 // A flick counts for as far as it would carry in this time.
@@ -26,6 +27,7 @@ const WeekSwipe = ({ previous, next, onMove, children }) => {
       offset.set(translationX * (to ? 0.5 : 0.12));
     })
     .onEnd(({ translationX, velocityX }, isFinished) => {
+      scheduleOnRN(endPress);
       const direction = Math.sign(translationX);
       const reach = direction * (translationX + velocityX * FLICK_SECONDS);
       const to = direction > 0 ? previous : next;
