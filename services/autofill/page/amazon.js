@@ -10,6 +10,7 @@ const PRICE_BOXES = [
   /class=["'][^"'<>]{0,200}\b(?:apexP|p)riceToPay\b/g,
   /id=["']priceblock_(?:deal|sale|our)price["']/g,
   /id=["'](?:price_inside_buybox|newBuyBoxPrice|kindle-price)["']/g,
+  /<span id=["']price["']/g,
   /class=["'][^"'<>]{0,200}\bswatchElement selected/g,
 ];
 

@@ -24,9 +24,9 @@ const readProduct = (markup) => {
   const [currency] = property(markup, "priceCurrency|currency", 1).map(valueOf);
   return {
     // Brands, breadcrumbs and reviewers have names too, so the caller picks among these.
-    names: property(markup, "name", 8)
-      .filter(({ attributes }) => !attributes.href)
-      .map(valueOf),
+    names: property(markup, "name", 8).map(
+      (element) => element.attributes.content ?? textOf(element),
+    ),
     offers: property(markup, "price|lowPrice", 4).map((element) => ({
       amount: valueOf(element),
       currency,

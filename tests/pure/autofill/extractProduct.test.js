@@ -175,6 +175,14 @@ test.each([
   ).toMatchObject({ priceMinor, currency });
 });
 
+test("gives no price for a list in microdata", () => {
+  const items = [11, 12].map(
+    (price) =>
+      `<li itemtype="http://schema.org/Product"><a itemprop="name" href="/${price}">Bulb ${price}</a><meta itemprop="price" content="${price}">`,
+  );
+  expect(extractProduct(shown(items.join("")), LINK).priceMinor).toBeNull();
+});
+
 test("gives no price for a list of products", () => {
   const items = jsonLd([
     lamp(usd(11), { name: "Bulb 11" }),
