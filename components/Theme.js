@@ -1,7 +1,6 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { darkPalette, lightPalette } from "../utils/palette";
 
 export const FONT_FILES = {
@@ -22,19 +21,7 @@ export const TOUCH = 48;
 /** Centres content on tablets and wide windows. */
 export const COLUMN = { width: "100%", maxWidth: 640, alignSelf: "center" };
 
-const themed = (base, palette) => ({
-  ...base,
-  colors: {
-    ...base.colors,
-    ...palette,
-    primary: palette.green,
-    background: palette.page,
-    surface: palette.card,
-    onSurface: palette.ink,
-  },
-});
-
 export const THEMES = {
-  light: themed(MD3LightTheme, lightPalette),
-  dark: themed(MD3DarkTheme, darkPalette),
+  light: { dark: false, colors: lightPalette },
+  dark: { dark: true, colors: darkPalette },
 };

@@ -5,7 +5,8 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { PaperProvider } from "react-native-paper";
+// PaperProvider would add a second icon font, for components that the app does not use.
+import { ThemeProvider as PaperTheme } from "react-native-paper";
 import report from "../../services/report";
 import useFlag from "../store/useFlag";
 import { THEMES } from "../Theme";
@@ -29,12 +30,12 @@ const Providers = ({ children }) => {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperProvider theme={theme}>
+      <PaperTheme theme={theme}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme.dark ? "light" : "dark"} />
           <ActionSheetProvider>{children}</ActionSheetProvider>
         </ThemeProvider>
-      </PaperProvider>
+      </PaperTheme>
     </GestureHandlerRootView>
   );
 };
