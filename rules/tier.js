@@ -1,7 +1,10 @@
-import { DAY_MINUTES, MINUTE_MS } from "../utils/dates";
+import { DAY_MINUTES, DAY_MS } from "../utils/dates";
+import { t } from "../utils/i18n";
+import Refusal from "./Refusal";
 
 export const FREE_LIMIT = 5;
-const CACHE_TRUST_MS = 30 * DAY_MINUTES * MINUTE_MS;
+export const SHORT_WAITS = [10, 30, 60, 360];
+const CACHE_TRUST_MS = 30 * DAY_MS;
 
 /** The first instant at which a cached Pro entitlement no longer counts. */
 export const proEndsAt = ({ expiresAt, checkedAt }) =>
@@ -20,6 +23,11 @@ export const canChooseWait = (pro, minutes) =>
   pro || minutes % DAY_MINUTES === 0;
 
 export const canChooseList = (pro, list) => pro || list.isDefault;
+
+/** For changes to lists and Spending, which stay readable after a lapse. */
+export const requirePro = (pro) => {
+  if (!pro) throw new Refusal(t("pro.needed"));
+};
 
 /** A record keeps its last plan as `source` after Pro ends, which tells lapsed from never had. */
 export const hasLapsed = (entitlement, now) =>

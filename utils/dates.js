@@ -30,3 +30,9 @@ export const mondayOf = (day) =>
   calendar(day).startOf("isoWeek").format(DAY_FORMAT);
 
 export const monthOf = (day) => day.slice(0, 7);
+
+export const addMonths = (monthKey, count) =>
+  calendar(`${monthKey}-01`).add(count, "months").format("YYYY-MM");
+
+/** Local noon on a date, for pickers that take an instant. */
+export const noonOn = (day) => moment(day, DAY_FORMAT).hour(12).toDate();

@@ -6,6 +6,7 @@ import useFlag from "../../components/store/useFlag";
 const TABS = [
   { name: "index", title: "stash.title", icon: "hourglass" },
   { name: "Progress", title: "progress.title", icon: "stats-chart" },
+  { name: "Spending", title: "spending.title", icon: "wallet" },
   { name: "Settings", title: "settings.title", icon: "settings" },
 ];
 

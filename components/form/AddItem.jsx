@@ -8,11 +8,11 @@ import { read } from "../../services/db/connection";
 import { deviceLocale } from "../../services/locale";
 import { findByLink } from "../../services/queries/items";
 import { t } from "../../utils/i18n";
+import { openPaywall } from "../shell/routes";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
 import DuplicateDialog from "./DuplicateDialog";
 import ItemForm from "./ItemForm";
-import LimitDialog from "./LimitDialog";
 
 const useBlankItem = () => {
   const { currency, defaultCooldownMinutes } = useOverview("settings");
@@ -41,7 +41,6 @@ const AddItem = ({ draftId, share, onDraft, children }) => {
       },
   );
   const [twin, setTwin] = useState(null);
-  const [isAtLimit, setAtLimit] = useState(false);
   const form = useRef(null);
   const acceptedLink = useRef(null);
 
@@ -62,7 +61,7 @@ const AddItem = ({ draftId, share, onDraft, children }) => {
         params: { id: item.id, ...(!share && { justSaved: "1" }) },
       });
     } else if (onDraft) onDraft();
-    else setAtLimit(true);
+    else openPaywall("limit");
     return outcome;
   };
 
@@ -88,7 +87,6 @@ const AddItem = ({ draftId, share, onDraft, children }) => {
           onDismiss={() => setTwin(null)}
         />
       )}
-      {isAtLimit && <LimitDialog onDismiss={() => setAtLimit(false)} />}
     </ItemForm>
   );
 };

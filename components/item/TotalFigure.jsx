@@ -4,7 +4,13 @@ import Inline from "../ui/Inline";
 import Text from "../ui/Text";
 
 /** A total as a headline, with other currencies beside it. `shownMinor` stands in while it counts up. */
-const TotalFigure = ({ total, shownMinor = total.minor, center, testID }) => (
+const TotalFigure = ({
+  total,
+  shownMinor = total.minor,
+  center,
+  tone = "green",
+  testID,
+}) => (
   <Inline
     testID={testID}
     style={{
@@ -12,7 +18,7 @@ const TotalFigure = ({ total, shownMinor = total.minor, center, testID }) => (
       justifyContent: center ? "center" : "flex-start",
     }}
   >
-    <Figure fitTo={money(total.minor, total.currency)}>
+    <Figure tone={tone} fitTo={money(total.minor, total.currency)}>
       {money(shownMinor, total.currency)}
     </Figure>
     {total.others.length > 0 && (

@@ -1,5 +1,6 @@
 import { changeSettings } from "../../services/commands/settings";
 import { t } from "../../utils/i18n";
+import ProSection from "../pro/ProSection";
 import Screen from "../shell/Screen";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
@@ -26,6 +27,7 @@ const SettingsScreen = () => {
       <NotificationSection />
       <CategorySection />
       <ThemeSection />
+      <ProSection />
       <DataSection />
     </Screen>
   );

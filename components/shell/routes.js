@@ -11,3 +11,6 @@ export const goHome = () =>
 /** A screen opened by a link may have nothing behind it. */
 export const goBack = () =>
   router.canGoBack() ? router.back() : router.replace("/");
+
+/** `reason` is "limit" or a key of the `pro.reasons` text. */
+export const openPaywall = (reason) => openScreen("Paywall", { reason });

@@ -2,6 +2,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FREE_LIMIT } from "../../rules/tier";
 import { t } from "../../utils/i18n";
+import EmptyList from "../lists/EmptyList";
+import ListFilter from "../lists/ListFilter";
 import { openScreen } from "../shell/routes";
 import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
@@ -20,6 +22,9 @@ const StashScreen = () => {
   const counts = useOverview("counts");
   const pro = useOverview("pro");
   const [tab, setTab] = useState("waiting");
+  const [listId, setListId] = useState(null);
+  // A list that is deleted stops filtering.
+  const list = useOverview("lists").find(({ id }) => id === listId);
   const [historyFilters, setHistoryFilters] = useState({
     search: "",
     outcome: null,
@@ -51,13 +56,14 @@ const StashScreen = () => {
     >
       <StashList
         tab={tab}
-        filters={tab === "history" ? historyFilters : {}}
+        filters={{ listId: list?.id, ...(tab === "history" && historyFilters) }}
         header={
           <>
             <MoneyKept />
             <LastWeekCard />
             <NotificationBanner />
             <Tabs tabs={tabs} value={tab} onChange={setTab} />
+            <ListFilter value={list?.id ?? null} onChange={setListId} />
             {tab === "history" && counts.decided > 0 && (
               <HistoryFilters
                 filters={historyFilters}
@@ -66,7 +72,13 @@ const StashScreen = () => {
             )}
           </>
         }
-        empty={<StashEmpty tab={tab} onShowReady={() => setTab("ready")} />}
+        empty={
+          list ? (
+            <EmptyList list={list} onShowAll={() => setListId(null)} />
+          ) : (
+            <StashEmpty tab={tab} onShowReady={() => setTab("ready")} />
+          )
+        }
         footer={
           <View style={styles.footer}>{tab === "waiting" && <Drafts />}</View>
         }

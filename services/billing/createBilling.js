@@ -1,4 +1,5 @@
 import { PLANS_ON_SALE, PRODUCT_IDS, toEntitlement } from "../../rules/plans";
+import Refusal from "../../rules/Refusal";
 import { isPro, isSubscriber } from "../../rules/tier";
 import { t } from "../../utils/i18n";
 import clock from "../clock";
@@ -11,7 +12,7 @@ const IDS_ON_SALE = PLANS_ON_SALE.map((plan) => PRODUCT_IDS[plan]);
 const cached = () => entitlementStore.getState().entitlement;
 
 const unreachable = (cause) => {
-  throw new Error(t("pro.unreachable"), { cause });
+  throw new Refusal(t("pro.unreachable"), { cause });
 };
 
 /** Runs a step that waits on the store alone. Steps that wait on the user have no limit. */

@@ -1,6 +1,7 @@
 import { object, string } from "yup";
 import { createStore } from "zustand/vanilla";
 import { PLANS } from "../../rules/plans";
+import report from "../report";
 import { readCache, writeCache } from "./cache";
 
 const recordSchema = object({
@@ -30,5 +31,5 @@ export const loadCachedEntitlement = async () => {
 export const saveEntitlement = async (entitlement) => {
   entitlementStore.setState({ entitlement });
   // The store still holds the purchase, and the next refresh writes it again.
-  await writeCache(JSON.stringify(entitlement)).catch(() => {});
+  await writeCache(JSON.stringify(entitlement)).catch(report);
 };

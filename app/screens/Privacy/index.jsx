@@ -1,0 +1,5 @@
+import LegalScreen from "../../../components/pro/LegalScreen";
+
+const Privacy = () => <LegalScreen page="privacy" />;
+
+export default Privacy;

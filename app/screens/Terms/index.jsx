@@ -1,0 +1,5 @@
+import LegalScreen from "../../../components/pro/LegalScreen";
+
+const Terms = () => <LegalScreen page="terms" />;
+
+export default Terms;

@@ -1,0 +1,87 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+import { PLANS_ON_SALE, PRODUCT_IDS } from "../../rules/plans";
+import { Billing } from "../../services/billing";
+import { t } from "../../utils/i18n";
+import { goBack } from "../shell/routes";
+import usePlan from "../store/usePlan";
+import Button from "../ui/Button";
+import Note from "../ui/Note";
+import Text from "../ui/Text";
+import useTapGuard from "../ui/useTapGuard";
+import usePrices from "./usePrices";
+import useStoreCall from "./useStoreCall";
+
+const plansFor = ({ pro, subscriber }) => {
+  if (subscriber) return ["lifetime"];
+  return pro ? [] : PLANS_ON_SALE;
+};
+
+/** The plans that the user can still buy, and Restore. Success returns to the calling screen. */
+const Plans = () => {
+  const held = usePlan();
+  const plans = plansFor(held);
+  const { products, retry } = usePrices();
+  const { isBusy, outcome, run } = useStoreCall();
+  const isArriving = useTapGuard();
+
+  // Only while in front, since the store may answer after the user has moved on.
+  useFocusEffect(
+    useCallback(() => {
+      if (outcome === "purchased" || outcome === "restored") goBack();
+    }, [outcome]),
+  );
+
+  if (plans.length === 0) {
+    return <Button label={t("common.done")} onPress={goBack} />;
+  }
+
+  const buy = (plan) =>
+    held.subscriber
+      ? Billing.switchToLifetime()
+      : Billing.purchase(PRODUCT_IDS[plan]);
+  const priceOf = (plan) => {
+    const product = products?.find((one) => one.plan === plan);
+    return product && t(`pro.prices.${plan}`, product);
+  };
+
+  return (
+    <>
+      {held.subscriber && <Note tone="ink">{t("pro.stillSubscribed")}</Note>}
+      {plans.map((plan, index) => (
+        <Button
+          key={plan}
+          kind={index === 0 ? "primary" : "outline"}
+          label={t(`pro.plans.${plan}`)}
+          caption={priceOf(plan)}
+          disabled={isBusy}
+          locked={isArriving}
+          onPress={() => run(() => buy(plan))}
+        />
+      ))}
+      {(isBusy || products === undefined) && (
+        <Note icon="time-outline">{t("pro.waiting")}</Note>
+      )}
+      {outcome === "pending" && (
+        <Note icon="time-outline">{t("pro.outcomes.pending")}</Note>
+      )}
+      {products === null && (
+        <>
+          <Note icon="cloud-offline-outline">{t("pro.noPrices")}</Note>
+          <Button kind="text" label={t("common.tryAgain")} onPress={retry} />
+        </>
+      )}
+      <Text variant="caption" tone="muted">
+        {t("pro.renewal")}
+      </Text>
+      <Button
+        kind="text"
+        label={t("pro.restore")}
+        disabled={isBusy}
+        onPress={() => run(Billing.restore)}
+      />
+    </>
+  );
+};
+
+export default Plans;

@@ -1,0 +1,62 @@
+import { FREE_LIMIT } from "../../rules/tier";
+import { Billing } from "../../services/billing";
+import { shortDay } from "../../services/format";
+import { localDay } from "../../utils/dates";
+import { t } from "../../utils/i18n";
+import { openPaywall, openScreen } from "../shell/routes";
+import usePlan from "../store/usePlan";
+import Row from "../ui/Row";
+import Section from "../ui/Section";
+import useStoreCall from "./useStoreCall";
+
+const describe = ({ pro, lapsed, entitlement }) => {
+  if (!pro) {
+    const key = lapsed ? "pro.status.lapsed" : "pro.status.free";
+    return { label: t(key), detail: t(`${key}Detail`, { limit: FREE_LIMIT }) };
+  }
+  const { source, expiresAt } = entitlement;
+  const plan = t(`pro.plans.${source}`);
+  const day = expiresAt && shortDay(localDay(expiresAt));
+  return {
+    label: t("pro.status.active"),
+    detail: day ? t("pro.status.paidUntil", { plan, day }) : plan,
+  };
+};
+
+const ProSection = () => {
+  const plan = usePlan();
+  const { isBusy, run } = useStoreCall();
+  return (
+    <Section title={t("pro.section")}>
+      <Row icon="ribbon-outline" {...describe(plan)} />
+      {!plan.pro && (
+        <Row
+          icon="arrow-up-circle-outline"
+          label={t(plan.lapsed ? "pro.renew" : "pro.upgrade")}
+          onPress={() => openPaywall("general")}
+        />
+      )}
+      {plan.subscriber && (
+        <Row
+          icon="infinite-outline"
+          label={t("pro.switchToLifetime")}
+          onPress={() => openPaywall("lifetime")}
+        />
+      )}
+      <Row
+        icon="list-outline"
+        label={t("pro.lists.title")}
+        onPress={() => openScreen("Lists")}
+      />
+      <Row
+        icon="refresh-outline"
+        label={t("pro.restore")}
+        detail={isBusy ? t("pro.waiting") : null}
+        disabled={isBusy}
+        onPress={() => run(Billing.restore)}
+      />
+    </Section>
+  );
+};
+
+export default ProSection;

@@ -1,0 +1,23 @@
+import { t } from "../../utils/i18n";
+import { openPaywall } from "../shell/routes";
+import usePlan from "../store/usePlan";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Note from "../ui/Note";
+
+/** Says why a screen is read-only, with the way to the Paywall. Pro sees nothing. */
+const UpgradeCard = ({ reason, message }) => {
+  const { pro, lapsed } = usePlan();
+  if (pro) return null;
+  return (
+    <Card>
+      <Note icon="lock-closed-outline">{message}</Note>
+      <Button
+        label={t(lapsed ? "pro.renew" : "pro.upgrade")}
+        onPress={() => openPaywall(reason)}
+      />
+    </Card>
+  );
+};
+
+export default UpgradeCard;
