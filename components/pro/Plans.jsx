@@ -40,9 +40,9 @@ const Plans = () => {
     held.subscriber
       ? Billing.switchToLifetime()
       : Billing.purchase(PRODUCT_IDS[plan]);
-  const priceOf = (plan) => {
+  const labelOf = (plan) => {
     const product = products?.find((one) => one.plan === plan);
-    return product && t(`pro.prices.${plan}`, product);
+    return t(`pro.${product ? "prices" : "plans"}.${plan}`, product);
   };
 
   return (
@@ -52,8 +52,7 @@ const Plans = () => {
         <Button
           key={plan}
           kind={index === 0 ? "primary" : "outline"}
-          label={t(`pro.plans.${plan}`)}
-          caption={priceOf(plan)}
+          label={labelOf(plan)}
           disabled={isBusy}
           locked={isArriving}
           onPress={() => run(() => buy(plan))}

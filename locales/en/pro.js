@@ -22,7 +22,10 @@ export default {
     lifetime: "Lifetime",
     monthly_legacy: "Monthly",
   },
-  prices: { yearly: "%{price} a year", lifetime: "%{price} once" },
+  prices: {
+    yearly: "Yearly: %{price} a year",
+    lifetime: "Lifetime: %{price} once",
+  },
   noPrices: "Prices appear once the store answers.",
   waiting: "Waiting for the store…",
   outcomes: {
@@ -42,12 +45,12 @@ export default {
   benefits: {
     unlimited: "Stash as many items as you like",
     lists: "Cooldown lists, each with its own wait",
-    waits: "Short waits, from 10 minutes to 6 hours",
-    spending: "Spending by category, with a monthly budget",
+    waits: "Waits as short as 10 minutes",
+    spending: "Spending and a monthly budget",
   },
   testStore: "This is a test store. No money is charged.",
   renewal:
-    "Yearly renews each year at the store's price until you cancel. Cancel in your App Store or Google Play subscriptions at least 24 hours before it renews. Lifetime is one payment.",
+    "Yearly renews each year at the store's price until you cancel. Cancel in the store's subscription settings at least 24 hours before it renews. Lifetime is one payment.",
   stillSubscribed:
     "Buying lifetime does not cancel your subscription. After the purchase, cancel it on the store's subscription page, which opens next.",
 
@@ -60,7 +63,7 @@ export default {
       ],
       [
         "Paying for Pro",
-        "The App Store or Google Play takes the payment, at the price it shows and under its own terms. Pro belongs to that store account, and Restore purchases brings it to your other devices on the same store.",
+        "Your device's app store takes the payment, at the price it shows and under its own terms. Pro belongs to that store account, and Restore purchases brings it to your other devices on the same store.",
       ],
       [
         "Renewing and cancelling",
@@ -81,7 +84,7 @@ export default {
       ],
       [
         "What uses the network",
-        "When you add a link, the app fetches that page and its photo, without cookies. The shop sees the request and your IP address. The app also asks the App Store or Google Play for prices and for your plan. It never sees your payment details.",
+        "When you add a link, the app fetches that page and its photo, without cookies. The shop sees the request and your IP address. The app also asks your device's app store for prices and for your plan. It never sees your payment details.",
       ],
       [
         "Moving or removing it",

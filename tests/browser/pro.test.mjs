@@ -12,10 +12,10 @@ test("Pro on web: offline refusal, a purchase that survives a reload, dragging a
   await app.visit("/screens/Paywall");
   await app.text(/a year/).waitFor();
   await app.context.setOffline(true);
-  await app.button("Yearly").click();
+  await app.button(/^Yearly:/).click();
   await app.text("Store unreachable, try again").waitFor();
   await app.context.setOffline(false);
-  await app.button("Yearly").click();
+  await app.button(/^Yearly:/).click();
   await app.text("Pro is active").waitFor();
 
   await app.visit("/screens/Lists");

@@ -32,10 +32,10 @@ test("a sixth save opens the Paywall, and buying returns to the draft", async ()
   expect(screen).toHavePathname("/screens/Paywall");
   see("Your stash is full");
   see("This is a test store. No money is charged.");
-  see("$14.99 a year");
-  see("$39.99 once");
+  see("Yearly: $14.99 a year");
+  see("Lifetime: $39.99 once");
 
-  await tap("Yearly");
+  await tap(/^Yearly:/);
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Sixth");
   await tap("Save");
   expect(rowsOf("items")).toHaveLength(6);
@@ -47,21 +47,21 @@ test("a sixth save opens the Paywall, and buying returns to the draft", async ()
 test("a cancel shows nothing", async () => {
   await openPaywall();
   store.setMode("cancel");
-  await tap("Lifetime");
+  await tap(/^Lifetime:/);
   expect(screen.queryByRole("alert")).toBeNull();
-  expect(control("Lifetime")).toBeEnabled();
+  expect(control(/^Lifetime:/)).toBeEnabled();
 });
 
 test("a slow store fails after 15 seconds, and the user can try again", async () => {
   await openPaywall();
   store.setMode("timeout");
-  await tap("Yearly");
-  expect(control("Yearly")).toBeDisabled();
+  await tap(/^Yearly:/);
+  expect(control(/^Yearly:/)).toBeDisabled();
   await wait(15_000);
   see(UNREACHABLE);
 
   store.setMode("succeed");
-  await tap("Yearly");
+  await tap(/^Yearly:/);
   expect(screen).toHavePathname("/Settings");
   see("Pro is active");
 });
@@ -69,16 +69,16 @@ test("a slow store fails after 15 seconds, and the user can try again", async ()
 test("prices can be asked for again", async () => {
   store.setMode("fail");
   await openPaywall();
-  seeNo("$14.99 a year");
+  seeNo("Yearly: $14.99 a year");
   store.setMode("succeed");
   await tap("Try again");
-  see("$14.99 a year");
+  see("Yearly: $14.99 a year");
 });
 
 test("a pending purchase says so, and unlocks when it clears", async () => {
   await openPaywall();
   store.setMode("pending");
-  await tap("Lifetime");
+  await tap(/^Lifetime:/);
   see(/Your purchase is pending/);
   await act(() => store.grant("lifetime"));
   await wait();

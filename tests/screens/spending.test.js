@@ -18,6 +18,12 @@ import { startAsLapsed, startAsPro } from "../support/pro";
 import { seedBudget, seedPurchases } from "../support/proData";
 import { budgetFill, logPurchase } from "../support/spending";
 
+// Android's Compose host asks its native half for the system colours.
+jest.mock(
+  "../../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule",
+  () => ({ ExpoUIModule: { getMaterialColors: () => ({}) } }),
+);
+
 const open = async ({ items = [], purchases = [], budget } = {}) => {
   await seed(...items);
   seedPurchases(sqlite.handle, purchases);
@@ -128,7 +134,7 @@ test("someone who never had Pro sees the offer, and Spending once they buy", asy
   see("See where the month went");
   await tap("Upgrade to Pro");
   see("Spending comes with Pro");
-  await tap("Lifetime");
+  await tap(/^Lifetime:/);
   see("No spending logged this month");
 });
 

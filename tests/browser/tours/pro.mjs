@@ -16,7 +16,7 @@ export default async (app, stop) => {
   await app.button("Upgrade to Pro").waitFor();
   await stop("spending-offer");
   await app.button("Upgrade to Pro").click();
-  await app.button("Yearly").click();
+  await app.button(/^Yearly:/).click();
   await app.button("Set a budget").click();
   await app.field("Amount").fill("200");
   await stop("spending-budget");
@@ -26,6 +26,7 @@ export default async (app, stop) => {
   await app.field("Amount").fill("170");
   await stop("spending-purchase");
   await app.button("Save").click();
+  await app.field("Name").waitFor({ state: "detached" });
 
   await app.editDatabase((db) =>
     seedLists(db, { Takeaways: 30, [LONG_NAME]: 20_160 }),
@@ -33,7 +34,9 @@ export default async (app, stop) => {
   await app.visit("/Spending");
   await app.text("By category").waitFor();
   await stop("spending");
-  await app.button(LONG_NAME).scrollIntoViewIfNeeded();
+  await app
+    .text("Outside purchases")
+    .evaluate((heading) => heading.scrollIntoView());
   await stop("spending-purchases");
   await app.button("Next month").click();
   await app.text("No spending logged this month").waitFor();

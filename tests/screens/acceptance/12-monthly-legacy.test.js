@@ -12,8 +12,8 @@ test("12. a monthly_legacy subscriber has Pro and is offered lifetime", async ()
 
   await tap("Switch to lifetime");
   see(/does not cancel your subscription/);
-  seeNo("Yearly");
-  await tap("Lifetime");
+  seeNo(/^Yearly:/);
+  await tap(/^Lifetime:/);
   see("Lifetime");
   seeNo("Switch to lifetime");
 });
