@@ -1,8 +1,9 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useFormikContext } from "formik";
-import { useState } from "react";
+import { useEffect, useId, useState } from "react";
 import { t } from "../../utils/i18n";
+import unsavedForms from "../shell/unsavedForms";
 import ConfirmDialog from "../ui/ConfirmDialog";
 
 /** Asks before a screen with unsaved typing is left, by any route. Saving is free to leave. */
@@ -13,6 +14,12 @@ const LeaveGuard = () => {
   usePreventRemove(dirty && !isSubmitting, ({ data }) =>
     setBlocked(data.action),
   );
+
+  const id = useId();
+  useEffect(() => {
+    if (dirty) unsavedForms.add(id);
+    return () => void unsavedForms.delete(id);
+  }, [dirty, id]);
 
   return (
     blocked && (

@@ -5,6 +5,7 @@ import { feel } from "../../services/haptics";
 import Notifier from "../../services/notifier";
 import { attempt } from "../store/notices";
 import { goHome, openScreen } from "./routes";
+import unsavedForms from "./unsavedForms";
 
 const OUTCOMES = { skip: "skipped", buy: "bought" };
 
@@ -27,7 +28,8 @@ const useReminderLinks = () => {
     () =>
       Notifier.onResponse(async (response) => {
         const destination = await destinationOf(response);
-        goHome();
+        // A form with unsaved typing stays behind the new screen, where Back finds it.
+        if (unsavedForms.size === 0) goHome();
         openScreen(...destination);
       }),
     [],

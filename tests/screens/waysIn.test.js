@@ -11,6 +11,7 @@ import {
   see,
   seeNo,
   tap,
+  type,
   wait,
 } from "../support/app";
 import { itemById, seed } from "../support/data";
@@ -138,6 +139,18 @@ test("a reminder opens over another item's result, and then over nothing but Sta
   seeNo("2 of 2");
   await tap("Close");
   expect(screen).toHavePathname("/");
+});
+
+test("a reminder opens over a half-typed form, and Back finds the typing", async () => {
+  const [item] = await seed({ state: "ready" });
+  await launch();
+  await tap("Add");
+  await type("Name", "Kettle");
+  await press(item);
+  see("Do you still want it?");
+  seeNo("Discard what you typed?");
+  await tap("Close");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kettle");
 });
 
 test("a link with no id, or two, is a deleted item", async () => {
