@@ -9,7 +9,7 @@ import Text from "./Text";
 const Header = ({ title, left, right }) => {
   const { colors } = useTheme();
   // Equal sides centre the title. With large text there is no room to spare for that.
-  const side = [styles.side, useFontScale() < 1.3 && styles.even];
+  const side = [styles.side, useFontScale() < 1.15 && styles.even];
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.card }}>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexShrink: 0,
     minWidth: TOUCH,
   },
-  even: { minWidth: 72 },
+  even: { flexBasis: 0, minWidth: 84 },
   end: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
   counter: { paddingRight: 12 },

@@ -43,6 +43,10 @@ export default {
       title: "Cooldown is open in another tab",
       hint: "Use that tab, or close it and try again here.",
     },
+    insecure: {
+      title: "Cooldown needs a secure address",
+      hint: "Browsers keep its data only for https addresses and localhost.",
+    },
     database: {
       title: "Cooldown can't open your data",
       hint: "Nothing has been deleted. Check that the device has free space, then try again.",
