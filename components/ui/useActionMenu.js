@@ -25,7 +25,7 @@ const useActionMenu = () => {
           destructiveColor: colors.red,
           userInterfaceStyle: dark ? "dark" : "light",
           useModal: true,
-          titleTextStyle: { ...font, color: colors.muted },
+          titleTextStyle: { ...font, color: colors.muted, maxWidth: "100%" },
           textStyle: { ...font, color: colors.ink },
           containerStyle: {
             ...COLUMN,
