@@ -8,7 +8,7 @@ import { chromium } from "playwright-core";
 import serve from "serve-handler";
 import { seedItems } from "../../support/seed.js";
 
-export const findChromium = () =>
+const findChromium = () =>
   process.env.CHROMIUM ??
   process.env.PATH.split(delimiter)
     .flatMap((folder) =>
@@ -19,7 +19,7 @@ export const findChromium = () =>
     .find(existsSync);
 
 /** Serves `dist/` as a plain static server would. */
-export const serveDist = async () => {
+const serveDist = async () => {
   const server = createServer((request, response) =>
     serve(request, response, { public: "dist" }),
   );
