@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { withQuietRuns } from "../../rules/progress";
 import { readProgress, readWeeks } from "../../services/queries/progress";
 import { t } from "../../utils/i18n";
@@ -25,26 +25,27 @@ const ProgressScreen = () => {
     today,
     currency,
   });
+  // The weeks start below the fold, so the cards above them don't wait for them to be drawn.
+  const drawn = useDeferredValue(weeks);
   const rows = useMemo(
-    () => (weeks && isInUse ? withQuietRuns(weeks) : []),
-    [weeks, isInUse],
+    () => (drawn && isInUse ? withQuietRuns(drawn) : []),
+    [drawn, isInUse],
   );
 
-  const header =
-    progress && weeks ? (
-      <>
-        <KeptTotals keptThisMonth={progress.keptThisMonth} />
-        <Trend trend={progress.trend} />
-        <RegretInsights {...progress} />
-        {isInUse && (
-          <Heading variant="small" weight="semibold" tone="muted">
-            {t("progress.weeks")}
-          </Heading>
-        )}
-      </>
-    ) : (
-      <SummarySkeleton plain />
-    );
+  const header = progress ? (
+    <>
+      <KeptTotals keptThisMonth={progress.keptThisMonth} />
+      <Trend trend={progress.trend} />
+      <RegretInsights {...progress} />
+      {isInUse && (
+        <Heading variant="small" weight="semibold" tone="muted">
+          {t("progress.weeks")}
+        </Heading>
+      )}
+    </>
+  ) : (
+    <SummarySkeleton plain />
+  );
 
   return (
     <Screen tab fixed title={t("progress.title")}>

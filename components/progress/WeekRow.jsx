@@ -7,6 +7,7 @@ import useOverview from "../store/useOverview";
 import { GAP, GUTTER } from "../Theme";
 import Card from "../ui/Card";
 import Inline from "../ui/Inline";
+import { asCaption } from "../ui/platform";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { openWeek } from "../weekly/links";
@@ -40,19 +41,19 @@ const Week = ({ week, totals }) => {
   return (
     <Card
       label={title}
-      hint={joinFacts([kept, unpricedNote(totals.skipped), counts])}
+      caption={joinFacts([kept, unpricedNote(totals.skipped), counts])}
       onPress={() => openWeek(week)}
       style={styles.week}
     >
       <Inline spread>
         <Text weight="semibold">{title}</Text>
         {kept && (
-          <Text weight="semibold" tone="green" amount>
+          <Text weight="semibold" tone="green" amount {...asCaption}>
             {allAmounts(totals.skipped)}
           </Text>
         )}
       </Inline>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" {...asCaption}>
         {counts}
       </Text>
     </Card>

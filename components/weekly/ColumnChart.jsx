@@ -8,7 +8,6 @@ import Touchable from "../ui/Touchable";
 
 const HEIGHT = 84;
 const LEAST_HEIGHT = 4;
-const MARK = "*";
 
 /** Kept is filled and spent is outlined, so they differ by more than colour. */
 export const Swatch = ({ isSpent, style }) => {
@@ -23,6 +22,11 @@ export const Swatch = ({ isSpent, style }) => {
       ]}
     />
   );
+};
+
+const Dot = () => {
+  const { colors } = useTheme();
+  return <View style={[styles.dot, { backgroundColor: colors.muted }]} />;
 };
 
 const Column = ({ column, peak }) => {
@@ -45,15 +49,18 @@ const Column = ({ column, peak }) => {
             ),
         )}
       </View>
-      <Text
-        variant="caption"
-        tone={isNow ? "green" : "muted"}
-        weight={isNow ? "bold" : "regular"}
-        center
-      >
-        {label}
-        {bars.some(({ hasMore }) => hasMore) && MARK}
-      </Text>
+      <View style={styles.label}>
+        {label && (
+          <Text
+            variant="caption"
+            tone={isNow ? "green" : "muted"}
+            weight={isNow ? "bold" : "regular"}
+          >
+            {label}
+          </Text>
+        )}
+        {bars.some(({ hasMore }) => hasMore) && <Dot />}
+      </View>
     </>
   );
   return onPress ? (
@@ -100,9 +107,12 @@ const ColumnChart = ({ columns, axis }) => {
       </View>
       {axis}
       {bars.some(({ hasMore }) => hasMore) && (
-        <Text variant="caption" tone="muted" style={styles.note}>
-          {t("weekly.chart.hasMore", { currency })}
-        </Text>
+        <View style={styles.note}>
+          <Dot />
+          <Text variant="caption" tone="muted" style={styles.noteText}>
+            {t("weekly.chart.hasMore", { currency })}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -126,7 +136,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 4,
     borderBottomWidth: 0,
   },
-  note: { paddingTop: 8 },
+  label: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 3,
+  },
+  dot: { width: 5, height: 5, borderRadius: 3 },
+  note: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 8 },
+  noteText: { flexShrink: 1 },
 });
 
 export default ColumnChart;

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EVENTS } from "../../rules/weekly";
-import { money, otherAmounts } from "../../services/format";
+import { allAmounts, money, otherAmounts } from "../../services/format";
 import { t } from "../../utils/i18n";
 import { COLUMN, GAP, GUTTER } from "../Theme";
 import Card from "../ui/Card";
-import { useFontScale } from "../ui/platform";
+import { namedByText, useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
 import { openList } from "./links";
-import { countChange, joinFacts, totalFacts, unpricedNote } from "./wording";
+import { countChange, joinFacts, unpricedNote } from "./wording";
 
 const TILE_GAP = 8;
 const CHARACTER_WIDTH = 8.5;
@@ -26,7 +26,14 @@ const Tile = ({ week, event, total, before, isStacked }) => {
   return (
     <Card
       testID={`week-${event}`}
-      label={joinFacts([`${label}: ${totalFacts(total)}`, change])}
+      {...namedByText(
+        joinFacts([
+          `${label}: ${total.count}`,
+          allAmounts(total),
+          change,
+          unpricedNote(total),
+        ]),
+      )}
       hint={t("weekly.opensItems")}
       onPress={() => openList(week, event)}
       style={[styles.tile, isStacked ? styles.wide : styles.third]}

@@ -6,6 +6,7 @@ import ItemLine from "../item/ItemLine";
 import { openScreen } from "../shell/routes";
 import useOverview from "../store/useOverview";
 import { GUTTER } from "../Theme";
+import { asCaption } from "../ui/platform";
 import Row from "../ui/Row";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
@@ -25,9 +26,9 @@ const UpNext = ({ readyId, dueItems, dueCount }) => {
         <Row
           icon="alarm-outline"
           label={t("stash.readyHint", { count: ready })}
-          hint={t("item.decide")}
+          caption={t("item.decide")}
           trailing={
-            <Text weight="semibold" tone="green">
+            <Text weight="semibold" tone="green" {...asCaption}>
               {t("item.decide")}
             </Text>
           }
@@ -46,8 +47,7 @@ const UpNext = ({ readyId, dueItems, dueCount }) => {
         return (
           <Touchable
             key={item.id}
-            label={item.title}
-            hint={detail}
+            label={`${item.title}, ${detail}`}
             onPress={() => openScreen("ItemDetail", { id: item.id })}
             style={styles.item}
           >

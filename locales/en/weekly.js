@@ -53,7 +53,7 @@ export default {
     nothing: "Nothing",
     asList: "Show as a list",
     asChart: "Show as a chart",
-    hasMore: "* Has items with no price, or not in %{currency}.",
+    hasMore: "Has items with no price, or not in %{currency}.",
   },
 
   biggestSkip: "Biggest skip",

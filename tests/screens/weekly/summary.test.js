@@ -111,7 +111,7 @@ test("other currencies stand apart, and items with no price are counted and flag
     "4 more",
     "1 with no price",
   );
-  see("* Has items with no price, or not in USD.");
+  see("Has items with no price, or not in USD.");
   expect(control("Biggest skip in JPY: Teapot, ¥8,000")).toBeEnabled();
 });
 
@@ -120,7 +120,7 @@ test("after a change of currency, the new one leads and the bars keep the old", 
   await changeSettings({ currency: "EUR" });
   await launch(LAST_WEEK);
   expectKept("€0.00+ $45.00");
-  see("* Has items with no price, or not in USD.");
+  see("Has items with no price, or not in USD.");
 });
 
 test("the current week is compared with the same days of the week before", async () => {
