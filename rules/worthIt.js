@@ -19,7 +19,7 @@ export const QUESTIONS = [
   { key: "fullPriceStillWant", choices: yesNo(15, 0) },
 ];
 
-export const SCORE_BANDS = [
+const SCORE_BANDS = [
   { key: "low", min: 0, max: 39 },
   { key: "middle", min: 40, max: 69 },
   { key: "high", min: 70, max: 100 },

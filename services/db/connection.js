@@ -4,7 +4,7 @@ import { claimDatabase } from "./claim";
 import { migrate } from "./migrations";
 import { inTransaction } from "./transaction";
 
-export const DATABASE_NAME = "cooldown.db";
+const DATABASE_NAME = "cooldown.db";
 
 let database = null;
 let queue = Promise.resolve();

@@ -1,18 +1,13 @@
-import { totalOf } from "../../rules/totals";
-import { addDays, mondayOf } from "../../utils/dates";
-import { all } from "../db/rows";
+import { sundayOf } from "../../rules/weekly";
+import { mondayOf } from "../../utils/dates";
 import { readItem, readItems, readReady } from "./items";
 import { readCategoryRecord } from "./record";
+import { readTotals } from "./weekly";
 
 const readKeptInWeek = async (db, { decidedOn }, currency) => {
   const monday = mondayOf(decidedOn);
-  const rows = await all(
-    db,
-    `SELECT currency, total(priceMinor) AS minor FROM items INDEXED BY itemsByDecision
-     WHERE decidedOn BETWEEN ? AND ? AND state = 'skipped' GROUP BY currency`,
-    [monday, addDays(monday, 6)],
-  );
-  return totalOf(rows, currency);
+  const week = { from: monday, to: sundayOf(monday), currency };
+  return (await readTotals(db, week)).skipped;
 };
 
 /** All that Decide shows, read together so that it changes in one paint. Null for a deleted item. */

@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import {
   fireGestureHandler,
@@ -19,7 +19,6 @@ import {
 } from "../support/app";
 import { itemById, seed, takeReports } from "../support/data";
 import { sqlite } from "../support/doubles/sqlite";
-import { fireEvent } from "@testing-library/react-native";
 
 const skipFirst = async (...briefs) => {
   const items = await seed(...briefs);
