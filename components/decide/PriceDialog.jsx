@@ -1,35 +1,25 @@
-import { Formik } from "formik";
 import { priceSchema, readPrice, toPriceValues } from "../../rules/itemForm";
 import { editItem } from "../../services/commands/items";
 import { deviceLocale } from "../../services/locale";
 import { t } from "../../utils/i18n";
+import FormDialog from "../form/FormDialog";
 import PriceField from "../form/PriceField";
-import { failureMessage } from "../store/notices";
-import ConfirmDialog from "../ui/ConfirmDialog";
 
 const PriceDialog = ({ item, onClose }) => {
   const locale = deviceLocale();
-  const save = (values, { setFieldError }) =>
-    editItem(item.id, readPrice(values, locale)).then(onClose, (error) =>
-      setFieldError("price", failureMessage(error)),
-    );
   return (
-    <Formik
+    <FormDialog
+      title={t("decide.priceTitle")}
       initialValues={toPriceValues(item, locale)}
-      validationSchema={priceSchema(locale)}
-      onSubmit={save}
+      schema={priceSchema(locale)}
+      failureField="price"
+      onSave={(values) => editItem(item.id, readPrice(values, locale))}
+      onDismiss={onClose}
     >
       {({ submitForm }) => (
-        <ConfirmDialog
-          title={t("decide.priceTitle")}
-          confirmLabel={t("common.save")}
-          onConfirm={submitForm}
-          onDismiss={onClose}
-        >
-          <PriceField autoFocus onSubmitEditing={submitForm} />
-        </ConfirmDialog>
+        <PriceField autoFocus onSubmitEditing={submitForm} />
       )}
-    </Formik>
+    </FormDialog>
   );
 };
 

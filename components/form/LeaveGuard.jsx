@@ -2,9 +2,8 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useFormikContext } from "formik";
 import { useEffect, useId, useState } from "react";
-import { t } from "../../utils/i18n";
 import unsavedForms from "../shell/unsavedForms";
-import ConfirmDialog from "../ui/ConfirmDialog";
+import DiscardDialog from "./DiscardDialog";
 
 /** Asks before a screen with unsaved typing is left, by any route. Saving is free to leave. */
 const LeaveGuard = () => {
@@ -23,16 +22,12 @@ const LeaveGuard = () => {
 
   return (
     blocked && (
-      <ConfirmDialog
-        danger
-        title={t("form.leaveTitle")}
-        confirmLabel={t("common.discard")}
-        cancelLabel={t("form.keepEditing")}
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setBlocked(null);
           navigation.dispatch(blocked);
         }}
-        onDismiss={() => setBlocked(null)}
+        onKeep={() => setBlocked(null)}
       />
     )
   );

@@ -1,45 +1,29 @@
-import { Formik } from "formik";
 import { readWait, toWaitValues } from "../../rules/itemForm";
 import { listSchema } from "../../rules/lists";
 import { saveList } from "../../services/commands/lists";
 import { t } from "../../utils/i18n";
+import FormDialog from "../form/FormDialog";
 import WaitField from "../form/WaitField";
-import { failureMessage } from "../store/notices";
-import ConfirmDialog from "../ui/ConfirmDialog";
 import FormField from "../ui/FormField";
 
 /** Changes `list`, or adds one when it has no id. */
 const ListDialog = ({
   list: { id, name, cooldownMinutes, isDefault },
   onDismiss,
-}) => {
-  const save = (values, { setFieldError }) =>
-    saveList({ id, name: values.name, cooldownMinutes: readWait(values) }).then(
-      onDismiss,
-      (error) => setFieldError("name", failureMessage(error)),
-    );
-
-  return (
-    <Formik
-      initialValues={{ name, ...toWaitValues(cooldownMinutes) }}
-      validationSchema={listSchema}
-      validateOnBlur={false}
-      onSubmit={save}
-    >
-      {({ submitForm, isSubmitting }) => (
-        <ConfirmDialog
-          title={t(id ? "pro.lists.edit" : "pro.lists.add")}
-          confirmLabel={t("common.save")}
-          disabled={isSubmitting}
-          onConfirm={submitForm}
-          onDismiss={onDismiss}
-        >
-          <FormField name="name" label={t("pro.lists.name")} />
-          <WaitField withShort={!isDefault} />
-        </ConfirmDialog>
-      )}
-    </Formik>
-  );
-};
+}) => (
+  <FormDialog
+    title={t(id ? "pro.lists.edit" : "pro.lists.add")}
+    initialValues={{ name, ...toWaitValues(cooldownMinutes) }}
+    schema={listSchema}
+    failureField="name"
+    onSave={(values) =>
+      saveList({ id, name: values.name, cooldownMinutes: readWait(values) })
+    }
+    onDismiss={onDismiss}
+  >
+    <FormField name="name" label={t("pro.lists.name")} />
+    <WaitField withShort={!isDefault} />
+  </FormDialog>
+);
 
 export default ListDialog;

@@ -1,13 +1,11 @@
-import { Formik } from "formik";
 import { useState } from "react";
 import { readWait, toWaitValues, waitSchema } from "../../rules/itemForm";
 import { changeSettings } from "../../services/commands/settings";
 import { waitLength } from "../../services/format";
 import { t } from "../../utils/i18n";
+import FormDialog from "../form/FormDialog";
 import WaitField from "../form/WaitField";
-import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
-import ConfirmDialog from "../ui/ConfirmDialog";
 import Row from "../ui/Row";
 
 const DefaultWaitRow = () => {
@@ -15,12 +13,8 @@ const DefaultWaitRow = () => {
   const [isOpen, setOpen] = useState(false);
   const label = t("settings.defaultWait");
 
-  const save = (values) => {
-    setOpen(false);
-    return attempt(
-      changeSettings({ defaultCooldownMinutes: readWait(values) }),
-    );
-  };
+  const save = (values) =>
+    changeSettings({ defaultCooldownMinutes: readWait(values) });
 
   return (
     <>
@@ -31,22 +25,15 @@ const DefaultWaitRow = () => {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Formik
+        <FormDialog
+          title={label}
           initialValues={toWaitValues(defaultCooldownMinutes)}
-          validationSchema={waitSchema}
-          onSubmit={save}
+          schema={waitSchema}
+          onSave={save}
+          onDismiss={() => setOpen(false)}
         >
-          {({ submitForm }) => (
-            <ConfirmDialog
-              title={label}
-              confirmLabel={t("common.save")}
-              onConfirm={submitForm}
-              onDismiss={() => setOpen(false)}
-            >
-              <WaitField />
-            </ConfirmDialog>
-          )}
-        </Formik>
+          <WaitField />
+        </FormDialog>
       )}
     </>
   );

@@ -9,10 +9,10 @@ import { removeBudget, setBudget } from "../../services/commands/spending";
 import { monthName } from "../../services/format";
 import { deviceLocale } from "../../services/locale";
 import { t } from "../../utils/i18n";
+import FormDialog from "../form/FormDialog";
 import PriceField from "../form/PriceField";
 import useOverview from "../store/useOverview";
 import Choices from "../ui/Choices";
-import AmountDialog from "./AmountDialog";
 
 /** `budget` is the one that applies in `month`, or null. */
 const BudgetDialog = ({ month, budget, onDismiss }) => {
@@ -27,7 +27,7 @@ const BudgetDialog = ({ month, budget, onDismiss }) => {
   ];
 
   return (
-    <AmountDialog
+    <FormDialog
       title={t("spending.budget.title")}
       initialValues={{
         monthKey: budget?.monthKey ?? DEFAULT_BUDGET,
@@ -59,7 +59,7 @@ const BudgetDialog = ({ month, budget, onDismiss }) => {
           />
         )}
       </Field>
-    </AmountDialog>
+    </FormDialog>
   );
 };
 

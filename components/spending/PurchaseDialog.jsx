@@ -10,10 +10,10 @@ import { deviceLocale } from "../../services/locale";
 import { t } from "../../utils/i18n";
 import { tidyLine } from "../../utils/text";
 import CategoryField from "../form/CategoryField";
+import FormDialog from "../form/FormDialog";
 import PriceField from "../form/PriceField";
 import useOverview from "../store/useOverview";
 import FormField from "../ui/FormField";
-import AmountDialog from "./AmountDialog";
 import DateField from "./DateField";
 
 /** Changes an outside purchase, or logs one when it has no id. */
@@ -35,7 +35,7 @@ const PurchaseDialog = ({ purchase, onSaved, onDismiss }) => {
   };
 
   return (
-    <AmountDialog
+    <FormDialog
       title={t(purchase.id ? "spending.outside.edit" : "spending.outside.add")}
       initialValues={{ ...purchase, ...toAmountValues(purchase, locale) }}
       schema={purchaseSchema(locale, today, purchase.date)}
@@ -46,7 +46,7 @@ const PurchaseDialog = ({ purchase, onSaved, onDismiss }) => {
       <PriceField label={t("spending.amount")} />
       <DateField latest={today} />
       <CategoryField />
-    </AmountDialog>
+    </FormDialog>
   );
 };
 
