@@ -18,6 +18,9 @@ import { resetNotifier } from "../support/doubles/notifier";
 import { sqlite } from "../support/doubles/sqlite";
 import { DAY, HOUR, MINUTE, START } from "../support/time";
 
+// Drawing the widget would take most of this test's time, and it has tests of its own.
+jest.mock("../../services/widget", () => ({ syncWidget: async () => {} }));
+
 const isOpen = ({ state }) => state === "waiting" || state === "ready";
 const isFull = (model) => model.items.filter(isOpen).length >= 5;
 

@@ -1,5 +1,6 @@
 // expo-sqlite's native module over better-sqlite3, so that the real SQL and the library's own JavaScript run.
 import Database from "better-sqlite3";
+import memoize from "lodash/memoize";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -53,6 +54,7 @@ class NativeStatement {
 class NativeDatabase {
   constructor(path) {
     this.db = sqlite.handle = new Database(path);
+    this.prepare = memoize((source) => this.db.prepare(source));
   }
 
   async initAsync() {
@@ -68,7 +70,7 @@ class NativeDatabase {
   }
 
   async prepareAsync(native, source) {
-    native.statement = this.db.prepare(source);
+    native.statement = this.prepare(source);
   }
 
   isInTransactionAsync = async () => this.db.inTransaction;
