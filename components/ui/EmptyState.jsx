@@ -3,21 +3,25 @@ import { GAP, GUTTER } from "../Theme";
 import Heading from "./Heading";
 import Icon from "./Icon";
 import Text from "./Text";
+import useIsCramped from "./useIsCramped";
 
-const EmptyState = ({ icon, title, hint, children }) => (
-  <View style={styles.empty}>
-    <Icon name={icon} size={64} tone="edge" />
-    <Heading variant="title" center>
-      {title}
-    </Heading>
-    {hint && (
-      <Text variant="small" tone="muted" center style={styles.hint}>
-        {hint}
-      </Text>
-    )}
-    {children}
-  </View>
-);
+const EmptyState = ({ icon, title, hint, children }) => {
+  const isCramped = useIsCramped();
+  return (
+    <View style={[styles.empty, isCramped && styles.tight]}>
+      {!isCramped && <Icon name={icon} size={64} tone="edge" />}
+      <Heading variant="title" center>
+        {title}
+      </Heading>
+      {hint && (
+        <Text variant="small" tone="muted" center style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   empty: {
@@ -26,6 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: 32,
     paddingHorizontal: GUTTER,
   },
+  tight: { paddingVertical: GAP },
   hint: { width: 360 },
 });
 

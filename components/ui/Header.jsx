@@ -5,11 +5,15 @@ import { COLUMN, TOUCH } from "../Theme";
 import { useFontScale } from "./platform";
 import Text from "./Text";
 
-/** `right` is a control, or a string such as a counter. */
+/** `right` is an icon button, or a string such as a counter. */
 const Header = ({ title, left, right }) => {
   const { colors } = useTheme();
+  const hasCounter = typeof right === "string";
   // Equal sides centre the title. With large text there is no room to spare for that.
-  const side = [styles.side, useFontScale() < 1.15 && styles.even];
+  const side = [
+    styles.side,
+    useFontScale() < 1.15 && [styles.even, hasCounter && styles.wide],
+  ];
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.card }}>
@@ -25,7 +29,7 @@ const Header = ({ title, left, right }) => {
           {title}
         </Text>
         <View style={[side, styles.end]}>
-          {typeof right === "string" ? (
+          {hasCounter ? (
             <Text
               variant="small"
               weight="semibold"
@@ -57,7 +61,8 @@ const styles = StyleSheet.create({
     flexShrink: 0,
     minWidth: TOUCH,
   },
-  even: { flexBasis: 0, minWidth: 84 },
+  even: { flexBasis: 0 },
+  wide: { minWidth: 84 },
   end: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
   counter: { paddingRight: 12 },

@@ -29,6 +29,7 @@ const useActionMenu = () => {
           textStyle: { ...font, color: colors.ink },
           containerStyle: {
             ...COLUMN,
+            marginHorizontal: "auto",
             backgroundColor: colors.card,
             paddingBottom: bottom,
             borderTopLeftRadius: RADIUS.dialog,
