@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -15,6 +16,8 @@ import Text from "./Text";
 const Dialog = ({ title, message, onDismiss, fixed, children }) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  // A share, a reminder or the widget can open another screen, which a modal would cover.
+  const isInFront = useIsFocused();
   const content = (
     <View style={[styles.content, fixed && styles.fill]}>
       <Heading variant="title">{title}</Heading>
@@ -24,6 +27,7 @@ const Dialog = ({ title, message, onDismiss, fixed, children }) => {
   );
   return (
     <Modal
+      visible={isInFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

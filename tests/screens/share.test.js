@@ -1,4 +1,5 @@
 import { clearSharedPayloads } from "expo-sharing";
+import { Modal } from "react-native";
 import { toShareRoute } from "../../utils/shareLink";
 import { launch, screen, see, seeNo, tap, type } from "../support/app";
 import { rowsOf, seed } from "../support/data";
@@ -38,6 +39,17 @@ test("a share before onboarding is saved, and onboarding follows", async () => {
 
 describe("once onboarded", () => {
   beforeEach(() => seed());
+
+  test("an open dialog makes way for a share, and returns with what was typed", async () => {
+    await launch("/Settings");
+    await tap("Add category");
+    await type("Name", "Garden");
+    await shareToOpenApp("A new bike");
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+
+    await tap("Close");
+    expect(valueOf("Name")).toBe("Garden");
+  });
 
   test("later shares, closed or saved, keep what was typed in the first", async () => {
     await launch();
