@@ -12,10 +12,13 @@ export const keepFile = async (temporaryUri, name) => {
 
 export const fileUri = async (name) => new File(folder(), name).uri;
 
-export const deleteFile = async (name) => {
-  const file = new File(folder(), name);
+const discard = (file) => {
   if (file.exists) file.delete();
 };
+
+export const deleteFile = async (name) => discard(new File(folder(), name));
+
+export const deleteTemporaryFile = (uri) => discard(new File(uri));
 
 /** Gives `work` the address of a file that holds `bytes` until it is done. */
 export const withTemporaryFile = async (bytes, work) => {
@@ -24,6 +27,6 @@ export const withTemporaryFile = async (bytes, work) => {
     file.write(bytes);
     return await work(file.uri);
   } finally {
-    if (file.exists) file.delete();
+    discard(file);
   }
 };

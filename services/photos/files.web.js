@@ -19,6 +19,8 @@ export const deleteFile = async (name) => {
   fileUri.cache.delete(name);
 };
 
+export const deleteTemporaryFile = (uri) => URL.revokeObjectURL(uri);
+
 export const withTemporaryFile = (bytes, work) => {
   const uri = URL.createObjectURL(new Blob([bytes]));
   return work(uri).finally(() => URL.revokeObjectURL(uri));

@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { read } from "../db/connection";
 import { all, insert, LIST } from "../db/rows";
 import report from "../report";
-import { deleteFile, keepFile } from "./files";
+import { deleteFile, deleteTemporaryFile, keepFile } from "./files";
 
 const MAX_SIDE = 600;
 
@@ -40,7 +40,10 @@ export const pickPhoto = async () => {
   const { canceled, assets } = await launchImageLibraryAsync({
     mediaTypes: ["images"],
   });
-  return canceled ? null : storePhoto(assets[0].uri, assets[0].mimeType);
+  if (canceled) return null;
+  const [{ uri, mimeType }] = assets;
+  // The picker's full-size copy would outlive the item.
+  return storePhoto(uri, mimeType).finally(() => deleteTemporaryFile(uri));
 };
 
 /** Deletes the files that have lost their last item or draft. */

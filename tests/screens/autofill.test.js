@@ -218,6 +218,7 @@ test("a chosen photo is resized, outlasts the page's, and goes with its item", a
   await until(() =>
     expect(storedPhotos()).toEqual([{ width: 300, height: 600 }]),
   );
+  expect(chosen.exists).toBe(false);
 
   await tap(/^Desk lamp/);
   await tap("Delete");
