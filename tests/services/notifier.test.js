@@ -6,7 +6,7 @@ import Notifier from "../../services/notifier";
 import { permissionStore } from "../../services/notifier/syncNotifications";
 import { sync, syncEffects } from "../../services/sync";
 import { seed } from "../support/data";
-import { resetSystem, system } from "../support/doubles/notifications";
+import { handler, resetSystem, system } from "../support/doubles/notifications";
 import { DAY, HOUR, START } from "../support/time";
 
 jest.mock("../../services/notifier", () =>
@@ -39,6 +39,10 @@ jest.mock(
 jest.mock(
   "expo-notifications/build/NotificationsEmitterModule",
   () => require("../support/doubles/notifications").emitter,
+);
+jest.mock(
+  "expo-notifications/build/NotificationsHandler",
+  () => require("../support/doubles/notifications").handler,
 );
 jest.mock(
   "expo-notifications/build/DevicePushTokenAutoRegistration.fx",
@@ -151,4 +155,8 @@ test("hears the press that launched the app once, with its delivery time in mill
   expect(listener.mock.calls).toEqual([
     [{ id: "a", dueAt, action: "skip", deliveredAt: START }],
   ]);
+});
+
+test("a reminder that comes while the app is open shows its banner", async () => {
+  expect(await handler.showsBanner()).toBe(true);
 });

@@ -82,3 +82,12 @@ export const emitter = {
     system.lastResponse = null;
   },
 };
+
+export const handler = {
+  setNotificationHandler({ handleNotification }) {
+    handler.showsBanner = async () => {
+      const { shouldShowBanner, shouldPlaySound } = await handleNotification();
+      return shouldShowBanner && (Platform.OS === "ios" || shouldPlaySound);
+    };
+  },
+};
