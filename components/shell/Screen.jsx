@@ -68,7 +68,7 @@ const Screen = ({
         right={right}
       />
       {fixed ? (
-        <View style={[styles.fill, COLUMN]}>{children}</View>
+        <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
           ref={scroller}

@@ -10,6 +10,7 @@ import useOverview from "../store/useOverview";
 import { GAP, GUTTER, RADIUS } from "../Theme";
 import Button from "../ui/Button";
 import Tabs from "../ui/Tabs";
+import useColumnMargin from "../ui/useColumnMargin";
 import LastWeekCard from "../weekly/LastWeekCard";
 import Drafts from "./Drafts";
 import HistoryFilters from "./HistoryFilters";
@@ -21,6 +22,7 @@ import StashList from "./StashList";
 const StashScreen = () => {
   const counts = useOverview("counts");
   const pro = useOverview("pro");
+  const margin = useColumnMargin();
   const [tab, setTab] = useState("waiting");
   const [listId, setListId] = useState(null);
   // A list that is deleted stops filtering.
@@ -87,7 +89,7 @@ const StashScreen = () => {
         icon="add"
         label={t("common.add")}
         onPress={() => openScreen("ItemForm")}
-        style={styles.add}
+        style={[styles.add, { right: margin }]}
       />
     </Screen>
   );
@@ -98,7 +100,6 @@ const styles = StyleSheet.create({
   footer: { paddingTop: GAP, paddingBottom: 72 },
   add: {
     position: "absolute",
-    right: GUTTER,
     bottom: GUTTER,
     minHeight: 52,
     paddingHorizontal: 20,
