@@ -1,14 +1,16 @@
 import chunk from "lodash/chunk";
+import { otherCategory } from "../../rules/categories";
 import { countRecords } from "../../rules/export/readExport";
 import { TABLE_FIELDS } from "../../rules/export/records";
 import { WEEKLY_ID } from "../../rules/reminders";
 import { read } from "../db/connection";
 import { seedDefaults } from "../db/defaults";
 import { withLookups } from "../db/itemRow";
-import { all, LIST, one, update } from "../db/rows";
+import { all, insert, LIST, one, update } from "../db/rows";
 import { emptyCache } from "../export/files";
 import { clearFlags } from "../flags";
 import Notifier from "../notifier";
+import { readItem } from "../queries/items";
 import report from "../report";
 import { syncEffects } from "../sync";
 import command from "./command";
@@ -64,9 +66,28 @@ const readPhotoNames = async (db) => {
   return new Set(rows.map(({ imageUri }) => imageUri));
 };
 
-/** Replaces everything with `data`, which `readExport` has checked. */
+const readDrafts = (db) =>
+  all(
+    db,
+    "SELECT drafts.*, name AS category FROM drafts JOIN categories ON categories.id = categoryId ORDER BY drafts.rowid",
+  );
+
+/** No export holds drafts, so they outlive a restore: in the category of the same name, or Other. */
+const keepDrafts = async (db, drafts, listId) => {
+  const categories = await all(db, "SELECT * FROM categories");
+  for (const { category, ...draft } of drafts) {
+    if (await readItem(db, draft)) continue;
+    const { id: categoryId } =
+      categories.find(({ name }) => name === category) ??
+      otherCategory(categories);
+    await insert(db, "drafts", { ...draft, categoryId, listId });
+  }
+};
+
+/** Replaces all but the drafts with `data`, which `readExport` has checked. */
 export const replaceData = command(async (db, _, data, onProgress) => {
   const photos = await readPhotoNames(db);
+  const drafts = await readDrafts(db);
   await startAfresh(db);
   await makeWayFor(db, data);
 
@@ -92,6 +113,7 @@ export const replaceData = command(async (db, _, data, onProgress) => {
       onProgress?.((done += records.length) / countRecords(data));
     }
   }
+  await keepDrafts(db, drafts, defaultList.id);
   await update(db, "settings", 1, { ...data.settings, onboarded: true });
 });
 

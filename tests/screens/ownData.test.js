@@ -274,3 +274,24 @@ test("Delete all needs the word, leaves no item text anywhere, keeps Pro and end
   see("Nothing stashed yet");
   expect(currentContext().pro).toBe(true);
 });
+
+test("drafts outlive a restore, with their photo and category", async () => {
+  await seed({});
+  const home = () =>
+    rowsOf("categories").find(({ name }) => name === "Home").id;
+  insertRow(sqlite.handle, "drafts", {
+    id: "draft",
+    title: "Kettle",
+    currency: "USD",
+    imageUri: addPhoto("kettle.jpeg"),
+    categoryId: home(),
+    cooldownMinutes: 1440,
+  });
+  await launch("/Settings");
+  await restore(plainExport());
+
+  expect(rowsOf("drafts")).toMatchObject([
+    { title: "Kettle", categoryId: home() },
+  ]);
+  expect(photoNames()).toEqual(["kettle.jpeg"]);
+});
