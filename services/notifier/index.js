@@ -124,10 +124,8 @@ const Notifier = {
     ),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   setBadge: async (count) => {
-    // On Android, setting zero also clears the tray, with any unread weekly summary in it.
-    if (count !== (await Notifications.getBadgeCountAsync())) {
-      await Notifications.setBadgeCountAsync(count);
-    }
+    // Android's badge follows the tray by itself, and setting zero would clear an unread summary.
+    if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
   },
 
   /** Calls `listener` with the tap that launched the app, if any, and with each later one. */

@@ -104,15 +104,17 @@ test("a reminder due within the second is still accepted, and one that is late i
   jest.setSystemTime(START + 500);
   await sync();
   expect(system.scheduled.get(id).trigger.timestamp).toBe(START + 1000);
-  expect(system.badge).toBe(1);
+  expect(system.badge).toBe(Platform.OS === "ios" ? 1 : 0);
 });
 
-test("an unread summary stays in the tray when nothing is ready", async () => {
-  await seed();
+test("an unread summary stays in the tray when the last ready item is decided", async () => {
+  const [{ id }] = await seed({ state: "ready" });
   system.presented = [
     { request: { identifier: "weekly-summary", content: {} } },
   ];
   await sync();
+  await decideItem(id, "bought");
+  await syncEffects();
   expect(system.presented).toHaveLength(1);
 });
 

@@ -58,7 +58,6 @@ export const permissions = {
 };
 
 export const badge = {
-  getBadgeCountAsync: async () => system.badge,
   async setBadgeCountAsync(count) {
     if (Platform.OS === "android" && count === 0) system.presented = [];
     system.badge = count;
