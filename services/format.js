@@ -25,6 +25,13 @@ export const otherAmounts = ({ others }) =>
 export const allAmounts = (total) =>
   `${money(total.minor, total.currency)} ${otherAmounts(total)}`.trim();
 
+/** "2 with no price", or false when a total has none. */
+export const unpricedNote = ({ unpriced }) =>
+  unpriced > 0 && t("common.unpriced", { count: unpriced });
+
+/** One line from those of `facts` that have something to say. */
+export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
+
 export const categoryName = (category) => {
   const key = categoryKey(category);
   return key ? t(`common.categories.${key}`) : category.name;

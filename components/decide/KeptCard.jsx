@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { hasAmount } from "../../rules/weekly";
 import { allAmounts } from "../../services/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
@@ -19,7 +20,7 @@ const KeptCard = ({ item, keptInWeek, isFresh }) => {
   const hasWeekLine =
     isThisWeek &&
     allAmounts(keptInWeek) !== allAmounts(kept) &&
-    (keptInWeek.minor > 0 || keptInWeek.others.length > 0);
+    hasAmount(keptInWeek);
 
   return (
     <Card

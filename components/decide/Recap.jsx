@@ -1,5 +1,5 @@
 import { totalOfItems } from "../../rules/totals";
-import { allAmounts } from "../../services/format";
+import { allAmounts, unpricedNote } from "../../services/format";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
 import Row from "../ui/Row";
@@ -33,11 +33,7 @@ const Recap = ({ items }) => {
                 isDecided &&
                 t(`decide.recap.${state}Amount`, { amount: allAmounts(total) })
               }
-              detail={
-                isDecided &&
-                total.unpriced > 0 &&
-                t("common.unpriced", { count: total.unpriced })
-              }
+              detail={isDecided && unpricedNote(total)}
             />
           )
         );

@@ -1,12 +1,16 @@
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
-import { money, otherAmounts } from "../../services/format";
+import {
+  joinFacts,
+  money,
+  otherAmounts,
+  unpricedNote,
+} from "../../services/format";
 import { t } from "../../utils/i18n";
 import MoneyKept from "../stash/MoneyKept";
 import { GAP } from "../Theme";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
-import { joinFacts, unpricedNote } from "../weekly/wording";
 
 const KeptTotals = ({ keptThisMonth }) => {
   const { colors } = useTheme();

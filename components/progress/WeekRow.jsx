@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { allAmounts } from "../../services/format";
+import { allAmounts, joinFacts, unpricedNote } from "../../services/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
@@ -11,13 +11,7 @@ import { asCaption } from "../ui/platform";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { openWeek } from "../weekly/links";
-import {
-  eventCounts,
-  joinFacts,
-  keptAmount,
-  unpricedNote,
-  weekRange,
-} from "../weekly/wording";
+import { eventCounts, keptAmount, weekRange } from "../weekly/wording";
 
 const QuietRun = ({ week, oldest, quietWeeks }) => {
   const label = joinFacts([

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { joinFacts, unpricedNote } from "../../services/format";
 import { t } from "../../utils/i18n";
 import TotalFigure from "../item/TotalFigure";
 import useOverview from "../store/useOverview";
@@ -7,10 +8,6 @@ import Text from "../ui/Text";
 
 const MoneyKept = ({ testID = "money-kept", children }) => {
   const kept = useOverview("kept");
-  const source = [
-    t("stash.keptFrom", { count: kept.count }),
-    kept.unpriced > 0 && t("common.unpriced", { count: kept.unpriced }),
-  ];
   return (
     <Card accessible style={styles.card}>
       <Text variant="small" tone="muted">
@@ -18,7 +15,10 @@ const MoneyKept = ({ testID = "money-kept", children }) => {
       </Text>
       <TotalFigure testID={testID} total={kept} />
       <Text variant="small" tone="muted">
-        {source.filter(Boolean).join(" · ")}
+        {joinFacts([
+          t("stash.keptFrom", { count: kept.count }),
+          unpricedNote(kept),
+        ])}
       </Text>
       {children}
     </Card>

@@ -1,13 +1,19 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EVENTS } from "../../rules/weekly";
-import { allAmounts, money, otherAmounts } from "../../services/format";
+import {
+  allAmounts,
+  joinFacts,
+  money,
+  otherAmounts,
+  unpricedNote,
+} from "../../services/format";
 import { t } from "../../utils/i18n";
 import { COLUMN, GAP, GUTTER } from "../Theme";
 import Card from "../ui/Card";
 import { namedByText, useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
 import { openList } from "./links";
-import { countChange, joinFacts, unpricedNote } from "./wording";
+import { countChange } from "./wording";
 
 const TILE_GAP = 8;
 const CHARACTER_WIDTH = 8.5;

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
-import { allAmounts } from "../../services/format";
+import { allAmounts, joinFacts, unpricedNote } from "../../services/format";
 import { t } from "../../utils/i18n";
 import TotalFigure from "../item/TotalFigure";
 import useOverview from "../store/useOverview";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
 import { openList } from "./links";
-import { joinFacts, keptChange, recencyOf, unpricedNote } from "./wording";
+import { keptChange, recencyOf } from "./wording";
 
 const KeptHeadline = ({ summary }) => {
   const today = useOverview("today");

@@ -1,11 +1,15 @@
 import sumBy from "lodash/sumBy";
 import { sundayOf } from "../../rules/weekly";
-import { allAmounts, shortDay } from "../../services/format";
+import {
+  allAmounts,
+  joinFacts,
+  shortDay,
+  unpricedNote,
+} from "../../services/format";
 import { t } from "../../utils/i18n";
 import Row from "../ui/Row";
 import Section from "../ui/Section";
 import { openList } from "./links";
-import { joinFacts, unpricedNote } from "./wording";
 
 /** The regret answers given in the week, and the running total at its end. */
 const LookingBack = ({ summary: { week, isCurrent, answers, keptByEnd } }) => {

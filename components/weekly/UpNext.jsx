@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { dayAndTime, priceOf } from "../../services/format";
+import { dayAndTime, joinFacts, priceOf } from "../../services/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
@@ -12,7 +12,6 @@ import Section from "../ui/Section";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { openList } from "./links";
-import { joinFacts } from "./wording";
 
 /** What is ready now, and what comes due before this week ends. */
 const UpNext = ({ readyId, dueItems, dueCount }) => {

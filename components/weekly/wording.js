@@ -4,11 +4,16 @@ import {
   lastWeekOf,
   sundayOf,
 } from "../../rules/weekly";
-import { allAmounts, formatDay, money, shortDay } from "../../services/format";
+import {
+  allAmounts,
+  formatDay,
+  joinFacts,
+  money,
+  shortDay,
+  unpricedNote,
+} from "../../services/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
-
-export const joinFacts = (facts) => facts.filter(Boolean).join(" · ");
 
 /** "current", "last" or "earlier". */
 export const recencyOf = (week, today) => {
@@ -28,9 +33,6 @@ export const weekRange = (week, lastWeek = week) =>
   });
 
 export const weekday = (day) => formatDay(day, { weekday: "long" });
-
-export const unpricedNote = ({ unpriced }) =>
-  unpriced > 0 && t("common.unpriced", { count: unpriced });
 
 /** "3 items · $163.00 · 1 with no price". */
 export const totalFacts = (total) =>
