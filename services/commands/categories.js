@@ -5,10 +5,9 @@ import { t } from "../../utils/i18n";
 import { foldForSearch, tidyLine } from "../../utils/text";
 import { all, insert, remove, update } from "../db/rows";
 import { categoryName } from "../format";
+import { readCategories } from "../queries/overview";
 import command from "./command";
 import { changeItem } from "./items";
-
-const readCategories = (db) => all(db, "SELECT * FROM categories");
 
 /** The built-in categories can't be renamed or deleted. */
 const requireCustom = (categories, id) => {

@@ -11,6 +11,7 @@ import { emptyCache } from "../export/files";
 import { clearFlags } from "../flags";
 import Notifier from "../notifier";
 import { readItem } from "../queries/items";
+import { readCategories } from "../queries/overview";
 import report from "../report";
 import { syncEffects } from "../sync";
 import command from "./command";
@@ -74,7 +75,7 @@ const readDrafts = (db) =>
 
 /** No export holds drafts, so they outlive a restore: in the category of the same name, or Other. */
 const keepDrafts = async (db, drafts, listId) => {
-  const categories = await all(db, "SELECT * FROM categories");
+  const categories = await readCategories(db);
   for (const { category, ...draft } of drafts) {
     if (await readItem(db, draft)) continue;
     const { id: categoryId } =

@@ -3,17 +3,15 @@ import Refusal from "../../rules/Refusal";
 import { requirePro } from "../../rules/tier";
 import { t } from "../../utils/i18n";
 import { foldForSearch, tidyLine } from "../../utils/text";
-import { all, insert, remove, update } from "../db/rows";
+import { insert, remove, update } from "../db/rows";
+import { readCooldownLists } from "../queries/overview";
 import command from "./command";
 
 /** A Pro command on the list `id`. `write` gets all lists in order, and that one if it has an id. */
 const listCommand = (write) =>
   command(async (db, { pro }, { id, ...input }) => {
     requirePro(pro);
-    const lists = await all(
-      db,
-      "SELECT * FROM lists ORDER BY sortIndex, rowid",
-    );
+    const lists = await readCooldownLists(db);
     const list = lists.find((one) => one.id === id);
     if (id && !list) throw new Refusal(t("pro.lists.gone"));
     return write(db, { lists, list }, input);

@@ -11,6 +11,12 @@ export const readSettings = (db) =>
     "SELECT currency, defaultCooldownMinutes, notifyDue, notifyWeekly, onboarded FROM settings",
   );
 
+export const readCategories = (db) =>
+  all(db, "SELECT * FROM categories ORDER BY builtIn DESC, rowid");
+
+export const readCooldownLists = (db) =>
+  all(db, "SELECT * FROM lists ORDER BY sortIndex, rowid");
+
 const UNANSWERED =
   "FROM items INDEXED BY buysUnanswered WHERE state = 'bought' AND regret IS NULL";
 
@@ -32,8 +38,8 @@ export const readOverview = async (db, { now, pro }) => {
     { prompts, ...agenda },
   ] = await Promise.all([
     readSettings(db),
-    all(db, "SELECT * FROM categories ORDER BY builtIn DESC, rowid"),
-    all(db, "SELECT * FROM lists ORDER BY sortIndex, rowid"),
+    readCategories(db),
+    readCooldownLists(db),
     all(db, "SELECT * FROM drafts ORDER BY rowid"),
     all(db, "SELECT * FROM totals"),
     readUndos(db),
