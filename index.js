@@ -1,4 +1,4 @@
 import "expo-router/entry";
-import { syncInBackground } from "./services/background";
+import { syncInBackground } from "./services/startup/background";
 
 syncInBackground();

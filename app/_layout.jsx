@@ -1,13 +1,12 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import AppStack from "../components/shell/AppStack";
 import Providers from "../components/shell/Providers";
-import Trouble from "../components/shell/Trouble";
+import Trouble from "../components/data/Trouble";
 import useAppStart from "../components/store/useAppStart";
 import { FONT_FILES } from "../components/Theme";
-import { relaunch } from "../services/relaunch";
+import { relaunch } from "../services/device/relaunch";
 
 SplashScreen.preventAutoHideAsync();
 
@@ -21,7 +20,7 @@ export const ErrorBoundary = ({ retry }) => (
 );
 
 const RootLayout = () => {
-  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
   const { loaded, error } = useAppStart();
   const isReady = Boolean((hasFonts || fontError) && (loaded || error));
 

@@ -3,8 +3,28 @@ import en from "../locales/en";
 
 const i18n = new I18n({ en });
 
-// One pass, so that an item named "%{price}" is shown as typed and never expanded.
-i18n.interpolate = (_, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_match, name) => values[name]);
+const BOLD = /<\/?b>/g;
+
+// One pass, so that an item named "%{price}" or "<b>" is shown as typed and never expanded.
+const fill = (text, values) =>
+  text.replace(/%\{(\w+)\}/g, (_match, name) => values[name]);
+
+i18n.interpolate = (_, message, { onMessage, ...values }) => {
+  onMessage?.(message);
+  return fill(message.replace(BOLD, ""), values);
+};
 
 export const t = (key, values) => i18n.t(key, values);
+
+/** A message as `{ text, bold }` parts, split at its `<b>` marks. */
+export const tParts = (key, values) => {
+  let marked;
+  const plain = t(key, {
+    ...values,
+    onMessage: (message) => (marked = message),
+  });
+  return (marked ?? plain)
+    .split(BOLD)
+    .map((text, index) => ({ text: fill(text, values), bold: index % 2 === 1 }))
+    .filter(({ text }) => text);
+};

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { categoryName, priceOf, span } from "../../services/format";
+import { categoryName, priceLabel, span } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import PhotoCard from "../item/PhotoCard";
 import Price from "../item/Price";
@@ -21,7 +21,7 @@ const DecideCard = ({ item, now }) => {
       <Touchable
         label={
           hasPrice
-            ? t("decide.correctPrice", { price: priceOf(item) })
+            ? t("decide.correctPrice", { price: priceLabel(item) })
             : t("decide.addPrice")
         }
         onPress={() => setEditing(true)}

@@ -1,8 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { Keyboard, StyleSheet } from "react-native";
 import { decideItem } from "../../services/commands/decisions";
-import { categoryName, priceOf, timeLeft } from "../../services/format";
-import { feel } from "../../services/haptics";
+import {
+  categoryName,
+  priceLabel,
+  timeLeft,
+} from "../../services/wording/format";
+import { feel } from "../../services/device/haptics";
 import { t } from "../../utils/i18n";
 import OpenLinkButton from "../item/OpenLinkButton";
 import Reflection from "../item/Reflection";
@@ -36,7 +40,7 @@ const DecideQuestion = ({ item, record, frame, onWaited }) => {
     if ((await attempt(decideItem(item.id, outcome)))?.value) feel(outcome);
   };
   const keepLine = item.priceMinor
-    ? t("decide.keep", { amount: priceOf(item) })
+    ? t("decide.keep", { amount: priceLabel(item) })
     : null;
   const buy = (
     <Button

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { REGRET_DELAY_DAYS } from "../../rules/decision";
-import { dayAndTime, priceOf } from "../../services/format";
+import { dayAndTime, priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import OpenLinkButton from "../item/OpenLinkButton";
 import { statusOf } from "../item/status";
@@ -51,7 +51,7 @@ const wordingOf = (item, isFresh) => {
   }
   return [
     item.priceMinor
-      ? t("decide.result.kept", { amount: priceOf(item) })
+      ? t("decide.result.kept", { amount: priceLabel(item) })
       : t("decide.result.skipped"),
     t("decide.result.skippedLine", { name }),
     ...(item.priceMinor === null ? [t("decide.result.noPrice")] : []),

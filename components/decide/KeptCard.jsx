@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { hasAmount } from "../../rules/weekly";
-import { allAmounts } from "../../services/format";
+import { allAmounts } from "../../services/wording/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import TotalFigure from "../item/TotalFigure";
@@ -26,11 +26,11 @@ const KeptCard = ({ item, keptInWeek, isFresh }) => {
     <Card
       accessible
       role="group"
-      aria-label={`${t("stash.moneyKept")} ${allAmounts(kept)}`}
+      aria-label={`${t("kept.moneyKept")} ${allAmounts(kept)}`}
       style={styles.card}
     >
       <Text variant="small" tone="muted">
-        {t("stash.moneyKept")}
+        {t("kept.moneyKept")}
       </Text>
       <TotalFigure
         center

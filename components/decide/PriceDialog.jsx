@@ -1,9 +1,9 @@
-import { priceSchema, readPrice, toPriceValues } from "../../rules/itemForm";
+import { priceSchema, readPrice, toPriceValues } from "../../rules/forms/price";
 import { editItem } from "../../services/commands/items";
-import { deviceLocale } from "../../services/locale";
+import { deviceLocale } from "../../services/device/locale";
 import { t } from "../../utils/i18n";
-import FormDialog from "../form/FormDialog";
-import PriceField from "../form/PriceField";
+import FormDialog from "../inputs/FormDialog";
+import PriceField from "../inputs/PriceField";
 
 const PriceDialog = ({ item, onClose }) => {
   const locale = deviceLocale();

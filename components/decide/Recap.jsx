@@ -1,5 +1,5 @@
 import { totalOfItems } from "../../rules/totals";
-import { allAmounts, unpricedNote } from "../../services/format";
+import { allAmounts, unpricedNote } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
 import Row from "../ui/Row";

@@ -1,4 +1,8 @@
-import { categoryName, dayAndTime, waitLength } from "../../services/format";
+import {
+  categoryName,
+  dayAndTime,
+  waitLength,
+} from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useCategory from "../store/useCategory";
 import useOverview from "../store/useOverview";

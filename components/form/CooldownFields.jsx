@@ -1,10 +1,10 @@
 import { t } from "../../utils/i18n";
-import ListField from "../lists/ListField";
+import ListField from "./ListField";
 import { openPaywall } from "../shell/routes";
 import useOverview from "../store/useOverview";
 import Button from "../ui/Button";
 import DueNotes from "./DueNotes";
-import WaitField from "./WaitField";
+import WaitField from "../inputs/WaitField";
 
 const CooldownFields = ({ stashedAt }) => {
   const pro = useOverview("pro");

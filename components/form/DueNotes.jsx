@@ -1,8 +1,9 @@
 import { useFormikContext } from "formik";
 import { suggestLongerWait, withWait } from "../../rules/item";
-import { readPrice, readWait } from "../../rules/itemForm";
-import { dayAndTime } from "../../services/format";
-import { deviceLocale } from "../../services/locale";
+import { readPrice } from "../../rules/forms/price";
+import { readWait } from "../../rules/forms/wait";
+import { dayAndTime } from "../../services/wording/format";
+import { deviceLocale } from "../../services/device/locale";
 import { toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import useNow from "../store/useNow";

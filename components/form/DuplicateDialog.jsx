@@ -1,4 +1,4 @@
-import { shortDay } from "../../services/format";
+import { shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import ConfirmDialog from "../ui/ConfirmDialog";
 

@@ -1,8 +1,8 @@
 import pickBy from "lodash/pickBy";
 import { useRef } from "react";
-import { toItemFields } from "../../rules/itemForm";
+import { toItemFields } from "../../rules/forms/item";
 import { editItem } from "../../services/commands/items";
-import { deviceLocale } from "../../services/locale";
+import { deviceLocale } from "../../services/device/locale";
 import { readItem } from "../../services/queries/items";
 import { t } from "../../utils/i18n";
 import ItemGone from "../item/ItemGone";

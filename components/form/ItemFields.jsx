@@ -5,11 +5,11 @@ import { t } from "../../utils/i18n";
 import Photo from "../item/Photo";
 import { TOUCH } from "../Theme";
 import FormField from "../ui/FormField";
-import CategoryField from "./CategoryField";
+import CategoryField from "../inputs/CategoryField";
 import CooldownFields from "./CooldownFields";
 import LinkField from "./LinkField";
 import PhotoField from "./PhotoField";
-import PriceField from "./PriceField";
+import PriceField from "../inputs/PriceField";
 
 /** A decided item shows only what can still be corrected. `compact` shrinks the photo to a thumbnail. */
 const ItemFields = ({ item, autofill, compact }) => {

@@ -1,12 +1,12 @@
 import { Formik } from "formik";
 import { useMemo, useRef, useState } from "react";
-import { itemSchema, toFormValues } from "../../rules/itemForm";
-import { deviceLocale } from "../../services/locale";
+import { itemSchema, toFormValues } from "../../rules/forms/item";
+import { deviceLocale } from "../../services/device/locale";
 import { t } from "../../utils/i18n";
 import Screen from "../shell/Screen";
 import Button from "../ui/Button";
 import ItemFields from "./ItemFields";
-import LeaveGuard from "./LeaveGuard";
+import LeaveGuard from "../shell/LeaveGuard";
 import useAutofill from "./useAutofill";
 
 /** The form screen for a new item, a `share`, a draft or a stashed one. `children` go above the fields. */

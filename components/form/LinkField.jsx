@@ -2,7 +2,7 @@ import { useField } from "formik";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { canPaste, readClipboard } from "../../services/incoming/clipboard";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import { t } from "../../utils/i18n";
 import { toWebLink } from "../../utils/links";
 import { readSharedText } from "../../utils/sharedText";

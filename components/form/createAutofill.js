@@ -2,7 +2,7 @@ import { fetchPhoto } from "../../services/autofill/fetchPhoto";
 import { fetchProduct } from "../../services/autofill/fetchProduct";
 import { fillLate } from "../../services/commands/autofill";
 import { releasePhoto } from "../../services/photos";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import { toWebLink } from "../../utils/links";
 import createFiller from "./createFiller";
 

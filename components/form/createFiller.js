@@ -1,7 +1,7 @@
 import pickBy from "lodash/pickBy";
 import { fitTitle, foundPrice } from "../../rules/autofill";
-import { toPriceValues } from "../../rules/itemForm";
-import { deviceLocale } from "../../services/locale";
+import { toPriceValues } from "../../rules/forms/price";
+import { deviceLocale } from "../../services/device/locale";
 
 /**
  * Puts what auto-fill finds into a Formik form, given as a ref. It remembers what it

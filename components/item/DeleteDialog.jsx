@@ -1,5 +1,5 @@
 import { deleteItem } from "../../services/commands/items";
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import ConfirmDialog from "../ui/ConfirmDialog";
@@ -16,7 +16,7 @@ const DeleteDialog = ({ item, onDismiss, onDeleted }) => {
       title={t("item.deleteTitle", { name: item.title })}
       message={
         lowersKept
-          ? t("item.deleteSkipped", { amount: priceOf(item) })
+          ? t("item.deleteSkipped", { amount: priceLabel(item) })
           : t("item.deleteMessage")
       }
       confirmLabel={t("common.delete")}

@@ -1,12 +1,12 @@
 import isEqual from "lodash/isEqual";
 import { memo } from "react";
 import { waitProgress } from "../../rules/item";
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { openScreen } from "../shell/routes";
 import Bar from "../ui/Bar";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
-import ScoreChip, { scoreLabel } from "../worthIt/ScoreChip";
+import ScoreChip, { scoreLabel } from "./ScoreChip";
 import PhotoCard from "./PhotoCard";
 import Price from "./Price";
 import { statusOf } from "./status";
@@ -20,7 +20,7 @@ const ItemRow = ({ item, now, screen = "ItemDetail", onLongPress }) => {
       item={item}
       label={[
         item.title,
-        priceOf(item),
+        priceLabel(item),
         status,
         scoreLabel(item.worthItScore),
       ].join(", ")}

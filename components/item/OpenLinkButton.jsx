@@ -1,4 +1,4 @@
-import { openLink } from "../../services/openLink";
+import { openLink } from "../../services/device/openLink";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import Button from "../ui/Button";

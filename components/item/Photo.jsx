@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { categoryKey } from "../../rules/categories";
 import { fileUri } from "../../services/photos/files";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import useCategory from "../store/useCategory";
 import { RADIUS } from "../Theme";
 import Icon from "../ui/Icon";

@@ -1,4 +1,4 @@
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import Text from "../ui/Text";
 
 // A longer amount is set smaller, or a narrow phone would break it between digits.
@@ -6,14 +6,14 @@ const LONG_AMOUNT = 12;
 
 const Price = ({ item, variant = "title" }) =>
   item.priceMinor === null ? (
-    <Text tone="muted">{priceOf(item)}</Text>
+    <Text tone="muted">{priceLabel(item)}</Text>
   ) : (
     <Text
-      variant={priceOf(item).length > LONG_AMOUNT ? "body" : variant}
+      variant={priceLabel(item).length > LONG_AMOUNT ? "body" : variant}
       weight="bold"
       amount
     >
-      {priceOf(item)}
+      {priceLabel(item)}
     </Text>
   );
 

@@ -2,7 +2,7 @@ import throttle from "lodash/throttle";
 import { useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
 import { MAX_NOTE_LENGTH } from "../../rules/item";
-import { saveNote } from "../../services/commands/items";
+import { saveNote } from "../../services/commands/answers";
 import { t } from "../../utils/i18n";
 import { lengthOf } from "../../utils/text";
 import { attempt } from "../store/notices";

@@ -1,4 +1,4 @@
-import { money, otherAmounts } from "../../services/format";
+import { money, otherAmounts } from "../../services/wording/format";
 import Figure from "../ui/Figure";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";

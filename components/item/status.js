@@ -1,4 +1,4 @@
-import { shortDay, timeLeft } from "../../services/format";
+import { shortDay, timeLeft } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 
 /** "2 days left", "Ready", "Skipped 3 Jan" or "Bought 3 Jan · Glad". */

@@ -1,9 +1,9 @@
-import { readWait, toWaitValues } from "../../rules/itemForm";
-import { listSchema } from "../../rules/lists";
+import { readWait, toWaitValues } from "../../rules/forms/wait";
+import { listSchema } from "../../rules/forms/lists";
 import { saveList } from "../../services/commands/lists";
 import { t } from "../../utils/i18n";
-import FormDialog from "../form/FormDialog";
-import WaitField from "../form/WaitField";
+import FormDialog from "../inputs/FormDialog";
+import WaitField from "../inputs/WaitField";
 import FormField from "../ui/FormField";
 
 /** Changes `list`, or adds one when it has no id. */

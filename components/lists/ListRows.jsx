@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { dropIndex } from "../../rules/lists";
+import { dropIndex } from "./dropIndex";
 import { moveList } from "../../services/commands/lists";
-import { waitLength } from "../../services/format";
+import { waitLength } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";

@@ -1,11 +1,11 @@
 import { Redirect } from "expo-router";
 import { Formik } from "formik";
-import { readWait, toWaitValues, waitSchema } from "../../rules/itemForm";
+import { readWait, toWaitValues, waitSchema } from "../../rules/forms/wait";
 import { changeSettings } from "../../services/commands/settings";
-import { askPermission } from "../../services/notifier/askPermission";
+import { askPermission } from "../../services/sync/askPermission";
 import { t } from "../../utils/i18n";
-import WaitField from "../form/WaitField";
-import CurrencyRow from "../settings/CurrencyRow";
+import WaitField from "../inputs/WaitField";
+import CurrencyRow from "../inputs/CurrencyRow";
 import Screen from "../shell/Screen";
 import { attempt } from "../store/notices";
 import useFlag from "../store/useFlag";
@@ -42,12 +42,10 @@ const OnboardingScreen = () => {
         <Screen
           title={t("common.appName")}
           leave={null}
-          footer={
-            <Button label={t("stash.onboarding.start")} onPress={submitForm} />
-          }
+          footer={<Button label={t("onboarding.start")} onPress={submitForm} />}
         >
-          <Heading>{t("stash.onboarding.headline")}</Heading>
-          <Text tone="muted">{t("stash.onboarding.pitch")}</Text>
+          <Heading>{t("onboarding.headline")}</Heading>
+          <Text tone="muted">{t("onboarding.pitch")}</Text>
           <Section>
             <CurrencyRow
               value={values.currency}
@@ -56,11 +54,9 @@ const OnboardingScreen = () => {
           </Section>
           <WaitField label={t("settings.defaultWait")} />
           <Note icon="notifications-outline">
-            {t("stash.onboarding.notifications")}
+            {t("onboarding.notifications")}
           </Note>
-          <Note icon="lock-closed-outline">
-            {t("stash.onboarding.privacy")}
-          </Note>
+          <Note icon="lock-closed-outline">{t("onboarding.privacy")}</Note>
         </Screen>
       )}
     </Formik>

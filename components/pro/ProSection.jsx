@@ -1,6 +1,6 @@
 import { FREE_LIMIT } from "../../rules/tier";
 import { Billing } from "../../services/billing";
-import { shortDay } from "../../services/format";
+import { shortDay } from "../../services/wording/format";
 import { localDay } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import { openPaywall, openScreen } from "../shell/routes";

@@ -5,9 +5,9 @@ import {
   money,
   otherAmounts,
   unpricedNote,
-} from "../../services/format";
+} from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import MoneyKept from "../stash/MoneyKept";
+import MoneyKept from "../kept/MoneyKept";
 import { GAP } from "../Theme";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";

@@ -8,7 +8,7 @@ import useOverview from "../store/useOverview";
 import usePagedQuery from "../store/usePagedQuery";
 import useQuery from "../store/useQuery";
 import Heading from "../ui/Heading";
-import PagedList from "../ui/PagedList";
+import PagedList from "../shell/PagedList";
 import KeptTotals from "./KeptTotals";
 import RegretInsights from "./RegretInsights";
 import Trend from "./Trend";

@@ -1,6 +1,6 @@
 import { MIN_REGRET_ANSWERS, REGRET_DELAY_DAYS } from "../../rules/decision";
 import { PRICE_BAND_EDGES } from "../../rules/item";
-import { categoryName, money } from "../../services/format";
+import { categoryName, money } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { minorPerMajor } from "../../utils/money";
 import Card from "../ui/Card";

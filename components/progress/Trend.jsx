@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { TREND_WEEKS } from "../../rules/progress";
 import { hasAmount } from "../../rules/weekly";
-import { allAmounts, shortDay } from "../../services/format";
+import { allAmounts, shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { GUTTER } from "../Theme";
 import Heading from "../ui/Heading";

@@ -1,6 +1,10 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { allAmounts, joinFacts, unpricedNote } from "../../services/format";
+import {
+  allAmounts,
+  joinFacts,
+  unpricedNote,
+} from "../../services/wording/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";

@@ -1,9 +1,9 @@
 import { object } from "yup";
 import { MAX_NAME_LENGTH } from "../../rules/categories";
-import { nameField } from "../../rules/itemForm";
+import { nameField } from "../../rules/forms/checks";
 import { saveCategory } from "../../services/commands/categories";
 import { t } from "../../utils/i18n";
-import FormDialog from "../form/FormDialog";
+import FormDialog from "../inputs/FormDialog";
 import FormField from "../ui/FormField";
 
 const schema = object({ name: nameField(MAX_NAME_LENGTH) });

@@ -1,7 +1,7 @@
 import partition from "lodash/partition";
 import { useState } from "react";
 import { deleteCategory } from "../../services/commands/categories";
-import { categoryName } from "../../services/format";
+import { categoryName } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";

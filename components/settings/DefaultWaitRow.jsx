@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { readWait, toWaitValues, waitSchema } from "../../rules/itemForm";
+import { readWait, toWaitValues, waitSchema } from "../../rules/forms/wait";
 import { changeSettings } from "../../services/commands/settings";
-import { waitLength } from "../../services/format";
+import { waitLength } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import FormDialog from "../form/FormDialog";
-import WaitField from "../form/WaitField";
+import FormDialog from "../inputs/FormDialog";
+import WaitField from "../inputs/WaitField";
 import useOverview from "../store/useOverview";
 import Row from "../ui/Row";
 

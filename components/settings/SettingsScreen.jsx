@@ -6,10 +6,10 @@ import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
 import Section from "../ui/Section";
 import CategorySection from "./CategorySection";
-import CurrencyRow from "./CurrencyRow";
-import DataSection from "./DataSection";
+import CurrencyRow from "../inputs/CurrencyRow";
+import DataSection from "../data/DataSection";
 import DefaultWaitRow from "./DefaultWaitRow";
-import NotificationSection from "./NotificationSection";
+import NotificationSection from "../reminders/NotificationSection";
 import ThemeSection from "./ThemeSection";
 
 const SettingsScreen = () => {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { setFlags } from "../../services/flags";
+import { setFlags } from "../../services/device/flags";
 import { t } from "../../utils/i18n";
 import useFlag from "../store/useFlag";
 import { GUTTER } from "../Theme";

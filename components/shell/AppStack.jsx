@@ -1,7 +1,7 @@
 import { router, Stack } from "expo-router";
 import { useEffect } from "react";
 import { onHandOver } from "../../services/incoming/handOver";
-import useUndoAnnouncements from "../decide/useUndoAnnouncements";
+import useUndoAnnouncements from "./useUndoAnnouncements";
 import useReminderLinks from "./useReminderLinks";
 
 const AppStack = () => {

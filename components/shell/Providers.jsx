@@ -7,7 +7,7 @@ import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 // PaperProvider would add a second icon font, for components that the app does not use.
 import { ThemeProvider as PaperTheme } from "react-native-paper";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import useFlag from "../store/useFlag";
 import { THEMES } from "../Theme";
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import clock from "../../services/clock";
-import UndoToast from "../decide/UndoToast";
-import useOpenUndos from "../decide/useOpenUndos";
+import clock from "../../services/device/clock";
+import UndoToast from "./UndoToast";
+import useOpenUndos from "./useOpenUndos";
 import { clearNotice, NOTICE_MS, useNotices } from "../store/notices";
 import { COLUMN, GUTTER } from "../Theme";
 import Toast from "../ui/Toast";

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { weekAnnouncedAt, WEEKLY_ID } from "../../rules/reminders";
 import { actOnReminder } from "../../services/commands/decisions";
-import { feel } from "../../services/haptics";
+import { feel } from "../../services/device/haptics";
 import Notifier from "../../services/notifier";
 import { attempt } from "../store/notices";
 import { goHome, openScreen } from "./routes";

@@ -1,5 +1,5 @@
 import { budgetLevel } from "../../rules/budget";
-import { money } from "../../services/format";
+import { money } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import LabelledBar from "../ui/LabelledBar";
 import Note from "../ui/Note";

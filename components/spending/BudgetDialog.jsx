@@ -4,13 +4,13 @@ import {
   amountSchema,
   readAmount,
   toAmountValues,
-} from "../../rules/spendingForm";
+} from "../../rules/forms/spending";
 import { removeBudget, setBudget } from "../../services/commands/spending";
-import { monthName } from "../../services/format";
-import { deviceLocale } from "../../services/locale";
+import { monthName } from "../../services/wording/format";
+import { deviceLocale } from "../../services/device/locale";
 import { t } from "../../utils/i18n";
-import FormDialog from "../form/FormDialog";
-import PriceField from "../form/PriceField";
+import FormDialog from "../inputs/FormDialog";
+import PriceField from "../inputs/PriceField";
 import useOverview from "../store/useOverview";
 import Choices from "../ui/Choices";
 

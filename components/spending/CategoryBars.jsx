@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { allAmounts, categoryName } from "../../services/format";
+import { allAmounts, categoryName } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
 import { GAP, GUTTER } from "../Theme";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { shortDay } from "../../services/format";
+import { shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import Button from "../ui/Button";
 import NativeDatePicker from "./NativeDatePicker";

@@ -1,5 +1,5 @@
 import { deleteOutsidePurchase } from "../../services/commands/spending";
-import { money } from "../../services/format";
+import { money } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import ConfirmDialog from "../ui/ConfirmDialog";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { allAmounts } from "../../services/format";
+import { allAmounts } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import TotalFigure from "../item/TotalFigure";
 import useOverview from "../store/useOverview";

@@ -4,14 +4,14 @@ import {
   purchaseSchema,
   readAmount,
   toAmountValues,
-} from "../../rules/spendingForm";
+} from "../../rules/forms/spending";
 import { saveOutsidePurchase } from "../../services/commands/spending";
-import { deviceLocale } from "../../services/locale";
+import { deviceLocale } from "../../services/device/locale";
 import { t } from "../../utils/i18n";
 import { tidyLine } from "../../utils/text";
-import CategoryField from "../form/CategoryField";
-import FormDialog from "../form/FormDialog";
-import PriceField from "../form/PriceField";
+import CategoryField from "../inputs/CategoryField";
+import FormDialog from "../inputs/FormDialog";
+import PriceField from "../inputs/PriceField";
 import useOverview from "../store/useOverview";
 import FormField from "../ui/FormField";
 import DateField from "./DateField";

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { categoryName, money, shortDay } from "../../services/format";
+import { categoryName, money, shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useCategory from "../store/useCategory";
 import useOverview from "../store/useOverview";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { otherCategory } from "../../rules/categories";
-import { monthName } from "../../services/format";
+import { monthName } from "../../services/wording/format";
 import {
   readOutsidePurchases,
   readSpending,
@@ -15,7 +15,7 @@ import useQuery from "../store/useQuery";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Heading from "../ui/Heading";
-import PagedList from "../ui/PagedList";
+import PagedList from "../shell/PagedList";
 import Stepper from "../ui/Stepper";
 import CategoryBars from "./CategoryBars";
 import DeletePurchaseDialog from "./DeletePurchaseDialog";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { discardDraft } from "../../services/commands/items";
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { StyleSheet, View } from "react-native";
 import { openScreen } from "../shell/routes";
@@ -30,7 +30,7 @@ const Drafts = () => {
             <View style={styles.open}>
               <Row
                 label={draft.title}
-                detail={priceOf(draft)}
+                detail={priceLabel(draft)}
                 onPress={() => openScreen("ItemForm", { draft: draft.id })}
               />
             </View>

@@ -1,4 +1,4 @@
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
 import RegretChoices from "../item/RegretChoices";
@@ -9,7 +9,7 @@ import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 
 const RegretPrompt = ({ item, position }) => {
-  const facts = `${priceOf(item)} · ${statusOf(item)}`;
+  const facts = `${priceLabel(item)} · ${statusOf(item)}`;
   return (
     <Card>
       <Touchable

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { monthName } from "../../services/format";
+import { monthName } from "../../services/wording/format";
 import {
   readHistory,
   readReadyAndPrompts,
@@ -11,7 +11,7 @@ import ItemRow from "../item/ItemRow";
 import useNow from "../store/useNow";
 import usePagedQuery from "../store/usePagedQuery";
 import Heading from "../ui/Heading";
-import PagedList from "../ui/PagedList";
+import PagedList from "../shell/PagedList";
 import RegretPrompt from "./RegretPrompt";
 import useRowMenu from "./useRowMenu";
 

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import Refusal from "../../rules/Refusal";
-import clock from "../../services/clock";
-import report from "../../services/report";
+import clock from "../../services/device/clock";
+import report from "../../services/device/report";
 import { t } from "../../utils/i18n";
 import { announce } from "../ui/platform";
 

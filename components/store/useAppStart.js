@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import { loadApp, runApp } from "../../services/startup";
 
 /** Gives `{ loaded, error }`, and keeps the app running while mounted. */

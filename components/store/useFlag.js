@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { flagStore } from "../../services/flags";
+import { flagStore } from "../../services/device/flags";
 
 const useFlag = (key) => useStore(flagStore, (flags) => flags[key]);
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import clock from "../../services/clock";
-import { overviewStore } from "../../services/live";
+import clock from "../../services/device/clock";
+import { overviewStore } from "../../services/sync/live";
 
 const TICK_MS = 30_000;
 

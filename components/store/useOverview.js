@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { overviewStore } from "../../services/live";
+import { overviewStore } from "../../services/sync/live";
 
 /** One part of the overview, such as "settings" or "counts". */
 const useOverview = (key) =>

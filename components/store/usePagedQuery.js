@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useMemo, useState } from "react";
-import { createPager } from "../../services/pager";
+import { createPager } from "../../services/sync/pager";
 
 /**
  * Like `useQuery`, for a query that takes `limit` and `offset`. Gives `{ rows, loadMore }`.

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { hasLapsed, isSubscriber } from "../../rules/tier";
 import { entitlementStore } from "../../services/billing/entitlement";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import useOverview from "./useOverview";
 
 /** The tier in more detail than the overview's `pro`, which also renders this again at an expiry. */

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import isEqual from "lodash/isEqual";
 import { useCallback, useState } from "react";
-import { watch } from "../../services/live";
+import { watch } from "../../services/sync/live";
 
 /**
  * The result of `query(db, args)`, kept current while the screen is in front, and undefined

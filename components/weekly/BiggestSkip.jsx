@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import Photo from "../item/Photo";
 import { openScreen } from "../shell/routes";
@@ -15,7 +15,7 @@ const BiggestSkip = ({ item, namesCurrency }) => {
   );
   return (
     <Card
-      label={`${title}: ${item.title}, ${priceOf(item)}`}
+      label={`${title}: ${item.title}, ${priceLabel(item)}`}
       onPress={() => openScreen("ItemDetail", { id: item.id })}
       style={styles.card}
     >
@@ -30,7 +30,7 @@ const BiggestSkip = ({ item, namesCurrency }) => {
           </Text>
         </View>
         <Text weight="semibold" tone="green" amount>
-          {priceOf(item)}
+          {priceLabel(item)}
         </Text>
       </Inline>
     </Card>

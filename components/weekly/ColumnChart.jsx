@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { chartCurrency, toBar } from "../../rules/weekly";
-import { money } from "../../services/format";
+import { money } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";

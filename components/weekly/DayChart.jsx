@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { hasAmount, isQuiet } from "../../rules/weekly";
-import { formatDay } from "../../services/format";
+import { formatDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
 import { GUTTER } from "../Theme";

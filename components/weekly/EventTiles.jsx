@@ -6,7 +6,7 @@ import {
   money,
   otherAmounts,
   unpricedNote,
-} from "../../services/format";
+} from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { COLUMN, GAP, GUTTER } from "../Theme";
 import Card from "../ui/Card";

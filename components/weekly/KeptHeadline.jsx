@@ -1,5 +1,9 @@
 import { StyleSheet } from "react-native";
-import { allAmounts, joinFacts, unpricedNote } from "../../services/format";
+import {
+  allAmounts,
+  joinFacts,
+  unpricedNote,
+} from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import TotalFigure from "../item/TotalFigure";
 import useOverview from "../store/useOverview";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { isQuiet, lastWeekOf, sundayOf } from "../../rules/weekly";
-import { setFlags } from "../../services/flags";
+import { setFlags } from "../../services/device/flags";
 import { readTotals } from "../../services/queries/weekly";
 import { t } from "../../utils/i18n";
 import useFlag from "../store/useFlag";

@@ -5,7 +5,7 @@ import {
   joinFacts,
   shortDay,
   unpricedNote,
-} from "../../services/format";
+} from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import Row from "../ui/Row";
 import Section from "../ui/Section";

@@ -1,5 +1,9 @@
 import { StyleSheet } from "react-native";
-import { dayAndTime, joinFacts, priceOf } from "../../services/format";
+import {
+  dayAndTime,
+  joinFacts,
+  priceLabel,
+} from "../../services/wording/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
@@ -42,7 +46,7 @@ const UpNext = ({ readyId, dueItems, dueCount }) => {
         />
       )}
       {dueItems.map((item) => {
-        const detail = joinFacts([priceOf(item), dayAndTime(item.dueAt)]);
+        const detail = joinFacts([priceLabel(item), dayAndTime(item.dueAt)]);
         return (
           <Touchable
             key={item.id}

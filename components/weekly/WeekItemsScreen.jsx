@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { sundayOf, weekFromLink } from "../../rules/weekly";
-import { shortDay } from "../../services/format";
+import { shortDay } from "../../services/wording/format";
 import { LIST_NAMES, readLists } from "../../services/queries/weekItems";
 import { isDay } from "../../utils/dates";
 import { t } from "../../utils/i18n";
@@ -12,7 +12,7 @@ import useOverview from "../store/useOverview";
 import usePagedQuery from "../store/usePagedQuery";
 import EmptyState from "../ui/EmptyState";
 import Heading from "../ui/Heading";
-import PagedList from "../ui/PagedList";
+import PagedList from "../shell/PagedList";
 import Text from "../ui/Text";
 import { totalFacts, weekday, weekRange } from "./wording";
 

@@ -6,9 +6,9 @@ import {
   neighboursOf,
   weekFromLink,
 } from "../../rules/weekly";
-import { setFlags } from "../../services/flags";
+import { setFlags } from "../../services/device/flags";
 import { readWeek } from "../../services/queries/weekly";
-import { shareText } from "../../services/shareText";
+import { shareText } from "../../services/device/shareText";
 import { t } from "../../utils/i18n";
 import Screen from "../shell/Screen";
 import SummarySkeleton from "../skeleton/SummarySkeleton";

@@ -11,7 +11,7 @@ import {
   money,
   shortDay,
   unpricedNote,
-} from "../../services/format";
+} from "../../services/wording/format";
 import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 

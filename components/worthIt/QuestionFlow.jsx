@@ -1,5 +1,5 @@
 import { QUESTIONS } from "../../rules/worthIt";
-import { priceOf } from "../../services/format";
+import { priceLabel } from "../../services/wording/format";
 import { readRecentBuys } from "../../services/queries/record";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
@@ -51,7 +51,7 @@ const QuestionFlow = ({ item, onLeave }) => {
       }
     >
       <Bar share={(flow.step + 1) / QUESTIONS.length} />
-      <ItemLine item={item} detail={priceOf(item)} />
+      <ItemLine item={item} detail={priceLabel(item)} />
       <QuestionStep
         item={item}
         question={question}

@@ -1,4 +1,4 @@
-import { categoryName, shortDay } from "../../services/format";
+import { categoryName, shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import useCategory from "../store/useCategory";
 import Row from "../ui/Row";

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { QUESTIONS, scoreAnswers } from "../../rules/worthIt";
-import { saveAnswers } from "../../services/commands/items";
-import { feel } from "../../services/haptics";
+import { saveAnswers } from "../../services/commands/answers";
+import { feel } from "../../services/device/haptics";
 import { attempt } from "../store/notices";
 
 export const RESULT = QUESTIONS.length;

@@ -1,5 +1,5 @@
 import { costPerUse } from "../../rules/worthIt";
-import { money } from "../../services/format";
+import { money } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 
 export const answerLabel = (value) => t(`worthIt.answers.${value}`);

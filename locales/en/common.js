@@ -15,6 +15,8 @@ export default {
   writeFailed:
     "Couldn't save that, so nothing changed. Check that the device has free space, then try again.",
 
+  factSeparator: " · ",
+  listSeparator: ", ",
   noPrice: "No price",
   unpriced: "%{count} with no price",
   plus: "+ %{amount}",
@@ -32,28 +34,5 @@ export default {
     food: "Food & takeaway",
     hobbies: "Hobbies",
     other: "Other",
-  },
-
-  trouble: {
-    newer: {
-      title: "Your data is from a newer Cooldown",
-      hint: "Update the app to open it. Nothing has been changed or deleted.",
-    },
-    otherTab: {
-      title: "Cooldown is open in another tab",
-      hint: "Use that tab, or close it and try again here.",
-    },
-    insecure: {
-      title: "Cooldown needs a secure address",
-      hint: "Browsers keep its data only for https addresses and localhost.",
-    },
-    database: {
-      title: "Cooldown can't open your data",
-      hint: "Nothing has been deleted. Check that the device has free space, then try again.",
-    },
-    screen: {
-      title: "This screen couldn't be shown",
-      hint: "Nothing has been deleted.",
-    },
   },
 };

@@ -9,10 +9,6 @@ export default {
   name: "Name",
   price: "Price",
   optional: "Optional",
-  currency: "Currency",
-  currencyIs: "Currency: %{currency}",
-  searchCurrencies: "Search currencies",
-  noCurrency: "No currency matches.",
   choosePhoto: "Choose photo",
   changePhoto: "Change photo",
   removePhoto: "Remove",
@@ -25,25 +21,12 @@ export default {
   due: "Ready to decide on %{time}",
   dueAtOnce: "That wait ended on %{time}, so the item is ready at once.",
   longerWait: "Bigger buys often suit a longer wait, such as %{count} days.",
-  leaveTitle: "Discard what you typed?",
-  keepEditing: "Keep editing",
   errors: {
     nameMissing: "Enter a name.",
     nameTooLong: "Use %{max} characters or fewer. This has %{length}.",
     link: "Enter a web link, such as https://shop.example/item.",
     linkTooLong: "This link is over 2,048 characters.",
     wait: "Enter a whole number of days from 1 to %{max}.",
-    price: {
-      unreadable: "Enter a number, such as %{example}.",
-      negative: "This can't be negative.",
-      otherCurrency:
-        "That is another currency. Remove its symbol, or change the currency from %{currency}.",
-      decimals: {
-        zero: "%{currency} amounts have no decimals.",
-        other: "%{currency} amounts have at most %{count} decimals.",
-      },
-      tooLarge: "Enter less than 10 billion.",
-    },
   },
   limit: {
     title: "Your stash is full",

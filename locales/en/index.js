@@ -1,33 +1,47 @@
 import common from "./common";
-import stash from "./stash";
+import data from "./data";
+import decide from "./decide";
+import extension from "./extension";
 import form from "./form";
 import item from "./item";
-import worthIt from "./worthIt";
-import reflection from "./reflection";
-import decide from "./decide";
+import kept from "./kept";
 import notifications from "./notifications";
-import weekly from "./weekly";
-import progress from "./progress";
-import share from "./share";
+import onboarding from "./onboarding";
+import patterns from "./patterns";
+import price from "./price";
 import pro from "./pro";
-import spending from "./spending";
+import progress from "./progress";
+import reflection from "./reflection";
 import settings from "./settings";
+import share from "./share";
+import spending from "./spending";
+import stash from "./stash";
+import ui from "./ui";
+import weekly from "./weekly";
 import widget from "./widget";
+import worthIt from "./worthIt";
 
 export default {
   common,
-  stash,
+  data,
+  decide,
+  extension,
   form,
   item,
-  worthIt,
-  reflection,
-  decide,
+  kept,
   notifications,
-  weekly,
-  progress,
-  share,
+  onboarding,
+  patterns,
+  price,
   pro,
-  spending,
+  progress,
+  reflection,
   settings,
+  share,
+  spending,
+  stash,
+  ui,
+  weekly,
   widget,
+  worthIt,
 };

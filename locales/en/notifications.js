@@ -7,4 +7,23 @@ export default {
   weeklyBody: "See what you stashed, skipped and bought last week.",
   dueChannel: "Waits that end",
   weeklyChannel: "Weekly summary",
+  banner: {
+    off: "Notifications are off, so Cooldown can't tell you when a wait ends.",
+    blocked:
+      "Notifications are blocked. To hear when a wait ends, allow them in the browser's site settings.",
+    turnOn: "Turn on",
+    openSettings: "Open settings",
+  },
+  settings: {
+    title: "Notifications",
+    notifyDue: "Cooldown ends",
+    notifyDueHint: "When an item is ready to decide",
+    notifyWeekly: "Weekly summary",
+    notifyWeeklyHint: "On Mondays at 09:00",
+    exact: "On-time reminders",
+    exactHint:
+      "Allow Cooldown under Alarms & reminders, or Android may deliver them late.",
+    exactFailed:
+      "Couldn't open it. Look for Alarms & reminders in your phone's settings.",
+  },
 };

@@ -1,12 +1,6 @@
 export default {
   title: "Stash",
   counter: "%{used} / %{limit}",
-  moneyKept: "Money kept",
-  keptFrom: {
-    zero: "What you skip adds up here",
-    one: "from 1 thing you skipped",
-    other: "from %{count} things you skipped",
-  },
   tabs: { waiting: "Waiting", ready: "Ready to decide", history: "History" },
   readyHint: {
     zero: "Nothing is ready",
@@ -40,13 +34,6 @@ export default {
     },
     noMatch: { title: "No matches", hint: "Try another name or filter." },
   },
-  banner: {
-    off: "Notifications are off, so Cooldown can't tell you when a wait ends.",
-    blocked:
-      "Notifications are blocked. To hear when a wait ends, allow them in the browser's site settings.",
-    turnOn: "Turn on",
-    openSettings: "Open settings",
-  },
   search: "Search by name",
   outcome: "Outcome",
   outcomes: { all: "All", skipped: "Skipped", bought: "Bought" },
@@ -54,13 +41,4 @@ export default {
   drafts: "Drafts, with no timer yet",
   discardDraft: "Discard draft: %{name}",
   discardTitle: "Discard the draft “%{name}”?",
-  onboarding: {
-    headline: "Want it? Wait a little first.",
-    pitch:
-      "Stash a tempting purchase, let it cool down, then buy it or skip it. What you skip adds up as money kept.",
-    notifications:
-      "Next, Cooldown asks to send notifications, so it can tell you when a wait ends.",
-    privacy: "No account and no bank link. Your stash stays on this device.",
-    start: "Get started",
-  },
 };

@@ -7,7 +7,7 @@ const MAX_MEGABYTES = 50;
 const RECORDS_PER_STEP = 500;
 
 const refuse = (cause, values) => {
-  throw new Refusal(t(`settings.badFile.${cause}`, values));
+  throw new Refusal(t(`data.badFile.${cause}`, values));
 };
 
 const decode = (bytes) => {
@@ -67,7 +67,7 @@ export const readExport = async ({ size, bytes }, onProgress) => {
   checkOutline(file);
 
   const settings = readRecord(SETTINGS_FIELDS, file.settings, {}, () =>
-    t("settings.records.settings"),
+    t("data.records.settings"),
   );
   const data = { settings };
   const known = { settings };
@@ -80,7 +80,7 @@ export const readExport = async ({ size, bytes }, onProgress) => {
     known[table] = new Set();
     for (const given of file[table]) {
       const name = () =>
-        t(`settings.records.${table}`, { number: data[table].length + 1 });
+        t(`data.records.${table}`, { number: data[table].length + 1 });
       const record = readRecord(fields, given, known, name);
       if (known[table].has(record[key]))
         refuse("repeated", { record: name(), field: key });

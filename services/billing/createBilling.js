@@ -2,8 +2,8 @@ import { PLANS_ON_SALE, PRODUCT_IDS, toEntitlement } from "../../rules/plans";
 import Refusal from "../../rules/Refusal";
 import { isPro, isSubscriber } from "../../rules/tier";
 import { t } from "../../utils/i18n";
-import clock from "../clock";
-import { isOffline } from "../network";
+import clock from "../device/clock";
+import { isOffline } from "../device/network";
 import { entitlementStore, saveEntitlement } from "./entitlement";
 
 const TIMEOUT_MS = 15_000;

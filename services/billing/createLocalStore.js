@@ -1,6 +1,6 @@
 import moment from "moment";
 import { PRODUCT_IDS } from "../../rules/plans";
-import clock from "../clock";
+import clock from "../device/clock";
 import { entitlementStore } from "./entitlement";
 
 const PRICES = {

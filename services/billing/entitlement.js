@@ -1,7 +1,7 @@
 import { object, string } from "yup";
 import { createStore } from "zustand/vanilla";
 import { PLANS } from "../../rules/plans";
-import report from "../report";
+import report from "../device/report";
 import { readCache, writeCache } from "./cache";
 
 const recordSchema = object({

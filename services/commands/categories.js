@@ -4,7 +4,7 @@ import Refusal from "../../rules/Refusal";
 import { t } from "../../utils/i18n";
 import { foldForSearch, tidyLine } from "../../utils/text";
 import { all, insert, remove, update } from "../db/rows";
-import { categoryName } from "../format";
+import { categoryName } from "../wording/format";
 import { readCategories } from "../queries/overview";
 import command from "./command";
 import { changeItem } from "./items";

@@ -1,6 +1,6 @@
-import { currentContext } from "../context";
+import { currentContext } from "../sync/context";
 import { transact } from "../db/connection";
-import report from "../report";
+import report from "../device/report";
 import { syncEffects, syncScreens } from "../sync";
 
 /**

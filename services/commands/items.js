@@ -3,7 +3,6 @@ import { isActive, withWait } from "../../rules/item";
 import { needsNewReflection, pickReflection } from "../../rules/reflection";
 import Refusal from "../../rules/Refusal";
 import { canChooseList, canChooseWait, hasRoom } from "../../rules/tier";
-import { scoreAnswers } from "../../rules/worthIt";
 import { localDay, toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import { withLookups } from "../db/itemRow";
@@ -23,7 +22,7 @@ const CHOSEN = ["imageUri", "sourceUrl", "listId", "cooldownMinutes"];
 const readCategory = (db, id) =>
   one(db, "SELECT * FROM categories WHERE id = ?", [id]);
 
-const requireItem = async (db, id) => {
+export const requireItem = async (db, id) => {
   const item = await readItem(db, { id });
   if (!item) throw new Refusal(t("item.deleted"));
   return item;
@@ -102,26 +101,4 @@ export const editItem = command(async (db, context, id, wanted) =>
   changeItem(db, context, await requireItem(db, id), wanted),
 );
 
-/** A last keystroke may arrive after its item was deleted, which is no failure. */
-export const saveNote = command((db, _, id, note) =>
-  update(db, "items", id, { reflectionNote: note.trim() ? note : null }),
-);
-
 export const deleteItem = command((db, _, id) => remove(db, "items", id));
-
-/** `isFirstTake` stays true while the user corrects their first set of answers. */
-export const saveAnswers = command(
-  async (db, { now }, id, answers, { isFirstTake }) => {
-    const item = await requireItem(db, id);
-    if (!isActive(item)) throw new Refusal(t("worthIt.frozen"));
-    const score = scoreAnswers(answers);
-    await update(db, "items", id, {
-      answers,
-      worthItScore: score,
-      ...((isFirstTake || item.firstScore === null) && {
-        firstScore: score,
-        firstScoredOn: localDay(now),
-      }),
-    });
-  },
-);

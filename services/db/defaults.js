@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { BUILT_IN_CATEGORIES } from "../../rules/categories";
 import { DAY_MINUTES } from "../../utils/dates";
 import { t } from "../../utils/i18n";
-import { regionCurrency } from "../locale";
+import { regionCurrency } from "../device/locale";
 import { insert, one } from "./rows";
 
 const DEFAULT_WAIT_MINUTES = 3 * DAY_MINUTES;

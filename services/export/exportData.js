@@ -1,6 +1,6 @@
 import { EXPORT_FORMAT, TABLE_FIELDS } from "../../rules/export/records";
 import { localDay } from "../../utils/dates";
-import clock from "../clock";
+import clock from "../device/clock";
 import { read } from "../db/connection";
 import { all, one } from "../db/rows";
 import { readSettings } from "../queries/overview";

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import report from "../report";
+import report from "../device/report";
 
 const discard = (entry) => {
   try {

@@ -8,7 +8,7 @@ import {
 } from "../../rules/reminders";
 import { toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
-import clock from "../clock";
+import clock from "../device/clock";
 
 const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 const DUE = "due";

@@ -1,4 +1,4 @@
-import report from "../report";
+import report from "../device/report";
 import { createLocalNotifier } from "./localNotifier";
 
 // A page can notify only while it is open, so the entries live in memory.

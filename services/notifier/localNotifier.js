@@ -1,6 +1,6 @@
 import { nextWeeklyAt, WEEKLY_ID } from "../../rules/reminders";
 import { toIso } from "../../utils/dates";
-import clock from "../clock";
+import clock from "../device/clock";
 
 /** The Notifier as a list in memory. Tests read it and fire it by hand, and the web version builds on it. */
 export const createLocalNotifier = () => {

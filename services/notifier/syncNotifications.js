@@ -7,9 +7,9 @@ import {
   WEEKLY_ID,
 } from "../../rules/reminders";
 import { t } from "../../utils/i18n";
-import clock from "../clock";
+import clock from "../device/clock";
 import { read } from "../db/connection";
-import { priceOf } from "../format";
+import { priceLabel } from "../wording/format";
 import { readItems, readWaiting } from "../queries/items";
 import Notifier from ".";
 
@@ -30,7 +30,7 @@ const dueContent = (item, badge) => ({
       : "notifications.dueBody",
     {
       name: item.title,
-      price: priceOf(item),
+      price: priceLabel(item),
     },
   ),
   badge,

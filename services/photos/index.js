@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { read } from "../db/connection";
 import { all, insert, LIST } from "../db/rows";
-import report from "../report";
+import report from "../device/report";
 import { deleteFile, deleteTemporaryFile, keepFile } from "./files";
 
 const MAX_SIDE = 600;

@@ -1,7 +1,13 @@
 import { readyAt } from "../../rules/widget";
 import { localDay } from "../../utils/dates";
 import { t } from "../../utils/i18n";
-import { money, otherAmounts, priceOf, shortDay, timeLeft } from "../format";
+import {
+  money,
+  otherAmounts,
+  priceLabel,
+  shortDay,
+  timeLeft,
+} from "../wording/format";
 
 /** Must match both widget plugins in app.json. */
 export const WIDGET_NAME = "CooldownWidget";
@@ -16,7 +22,7 @@ const describeNext = (snapshot, { at, countsDown }) => {
   const item = {
     nextLabel: t("widget.next"),
     title: next.title,
-    price: priceOf(next),
+    price: priceLabel(next),
     readyCount: t("widget.readyCount", { count }),
   };
   // The soonest item is the first to be ready.

@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from "expo";
 import { MAX_DUE_TIMES } from "../../rules/widget";
-import clock from "../clock";
+import clock from "../device/clock";
 import { read } from "../db/connection";
 import { readReady, readWaiting } from "../queries/items";
 

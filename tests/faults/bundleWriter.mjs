@@ -16,7 +16,7 @@ const STUBBED = {
   "react-native": 'export const Platform = { OS: "node" };',
   "./SQLiteDevToolsClient":
     "exports.registerDatabaseForDevToolsAsync = () => {};",
-  "./notifier/syncNotifications":
+  "../notifier/syncNotifications":
     "export const syncNotifications = async () => {};",
 };
 

@@ -1,6 +1,6 @@
 // Usage: node writer <folder> <first step>. Runs the app's commands until killed, and prints each that resolves.
 import { writeSync } from "node:fs";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import * as decisions from "../../services/commands/decisions";
 import * as items from "../../services/commands/items";
 import { read } from "../../services/db/connection";

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import sumBy from "lodash/sumBy";
 import { budgetLevel } from "../../rules/budget";
-import { dropIndex } from "../../rules/lists";
+import { dropIndex } from "../../components/lists/dropIndex";
 import { summariseSpending } from "../../rules/spending";
-import { purchaseSchema } from "../../rules/spendingForm";
+import { purchaseSchema } from "../../rules/forms/spending";
 
 test.each([
   [7999, "under"],

@@ -5,7 +5,7 @@ import {
   suggestLongerWait,
   withWait,
 } from "../../rules/item";
-import { CUSTOM_WAIT, readWait } from "../../rules/itemForm";
+import { CUSTOM_WAIT, readWait } from "../../rules/forms/wait";
 import { DAY_MS, MINUTE_MS, toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 

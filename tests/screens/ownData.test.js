@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File, Paths } from "expo-file-system";
 import fs from "node:fs";
 import { join } from "node:path";
-import { currentContext } from "../../services/context";
+import { currentContext } from "../../services/sync/context";
 import Notifier from "../../services/notifier";
 import {
   choose,

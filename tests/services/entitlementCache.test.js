@@ -5,7 +5,7 @@ import {
   loadCachedEntitlement,
 } from "../../services/billing/entitlement";
 import store from "../../services/billing/store";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import { keychain } from "../support/doubles/secureStore";
 import { startAsPro } from "../support/pro";
 

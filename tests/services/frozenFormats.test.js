@@ -1,12 +1,12 @@
 // The fixtures are what format 1 left on people's devices. Every version must open them, so never rewrite them.
 import noop from "lodash/noop";
 import fs from "node:fs";
-import { replaceData } from "../../services/commands/data";
+import { replaceData } from "../../services/commands/restore";
 import { decideItem } from "../../services/commands/decisions";
 import { closeDatabase, read } from "../../services/db/connection";
 import { chooseExport } from "../../services/export/chooseExport";
 import { exportData } from "../../services/export/exportData";
-import { overviewStore } from "../../services/live";
+import { overviewStore } from "../../services/sync/live";
 import { sync } from "../../services/sync";
 import { rowsOf } from "../support/data";
 import { documents } from "../support/doubles/documents";

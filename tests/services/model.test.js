@@ -1,7 +1,7 @@
 // Random sequences of commands on real SQLite, checked after every step against a plain model.
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import {
   decideItem,
   extendWait,
@@ -9,7 +9,7 @@ import {
 } from "../../services/commands/decisions";
 import { deleteItem, editItem, stashItem } from "../../services/commands/items";
 import { closeDatabase } from "../../services/db/connection";
-import { overviewStore } from "../../services/live";
+import { overviewStore } from "../../services/sync/live";
 import Notifier from "../../services/notifier";
 import { forgetArmed } from "../../services/notifier/syncNotifications";
 import { sync, syncEffects } from "../../services/sync";
@@ -175,7 +175,7 @@ const step = fc.record({
   ),
 });
 
-test("money kept, the free limit, Undo and the reminders hold through 1,000 random sequences", async () => {
+test("money kept, the free limit, Undo and the reminders hold through random sequences", async () => {
   let model = { now: START };
   const now = jest.spyOn(clock, "now").mockImplementation(() => model.now);
   await sync();
@@ -200,7 +200,7 @@ test("money kept, the free limit, Undo and the reminders hold through 1,000 rand
         }
       },
     ),
-    { seed: 2027, numRuns: 1000 },
+    { seed: 2027, numRuns: process.env.FULL_TESTS ? 1000 : 60 },
   );
   now.mockRestore();
 }, 600_000);

@@ -2,7 +2,7 @@ import { Linking } from "react-native";
 import { PRODUCT_IDS } from "../../rules/plans";
 import createBilling from "../../services/billing/createBilling";
 import createNativeStore from "../../services/billing/createNativeStore";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import { toIso } from "../../utils/dates";
 import { createFakeRelay } from "../support/doubles/storeBilling";
 

@@ -1,8 +1,9 @@
 import fc from "fast-check";
-import { deleteAllData, replaceData } from "../../services/commands/data";
+import { deleteAllData } from "../../services/commands/deleteAll";
+import { replaceData } from "../../services/commands/restore";
 import { chooseExport } from "../../services/export/chooseExport";
 import { exportData } from "../../services/export/exportData";
-import { overviewStore } from "../../services/live";
+import { overviewStore } from "../../services/sync/live";
 import { sync } from "../../services/sync";
 import { foldForSearch, lengthOf, tidyLine } from "../../utils/text";
 import { rowsOf, seed } from "../support/data";

@@ -4,7 +4,7 @@ import { decideItem } from "../../services/commands/decisions";
 import { stashItem } from "../../services/commands/items";
 import { changeSettings } from "../../services/commands/settings";
 import { read } from "../../services/db/connection";
-import { overviewStore } from "../../services/live";
+import { overviewStore } from "../../services/sync/live";
 import { forgetArmed } from "../../services/notifier/syncNotifications";
 import { readWeek } from "../../services/queries/weekly";
 import { sync } from "../../services/sync";

@@ -1,6 +1,6 @@
 import noop from "lodash/noop";
 import { read } from "../../services/db/connection";
-import report from "../../services/report";
+import report from "../../services/device/report";
 import { sqlite } from "./doubles/sqlite";
 import { seedItems } from "./seed";
 

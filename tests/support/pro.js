@@ -4,7 +4,7 @@ import {
   saveEntitlement,
 } from "../../services/billing/entitlement";
 import store from "../../services/billing/store";
-import clock from "../../services/clock";
+import clock from "../../services/device/clock";
 import { connection } from "./doubles/netinfo";
 import { keychain } from "./doubles/secureStore";
 

@@ -1,5 +1,5 @@
 import { PRODUCT_IDS } from "../../../rules/plans";
-import clock from "../../../services/clock";
+import clock from "../../../services/device/clock";
 import { DAY_MS } from "../../../utils/dates";
 
 const TERM_DAYS = {

@@ -1,0 +1,64 @@
+import { useFormikContext } from "formik";
+import union from "lodash/union";
+import { useState } from "react";
+import { WAIT_PRESET_DAYS } from "../../rules/item";
+import { CUSTOM_WAIT } from "../../rules/forms/wait";
+import { canChooseWait, SHORT_WAITS } from "../../rules/tier";
+import { waitLength } from "../../services/wording/format";
+import { DAY_MINUTES } from "../../utils/dates";
+import { t } from "../../utils/i18n";
+import useOverview from "../store/useOverview";
+import Choices from "../ui/Choices";
+import FormField from "../ui/FormField";
+
+const DAY_PRESETS = WAIT_PRESET_DAYS.map((days) => days * DAY_MINUTES);
+
+/**
+ * The Formik values `wait` and `customDays`. The wait that the form opened with stays on offer.
+ * `withShort` adds the short waits for Pro.
+ */
+const WaitField = ({ label = t("form.wait"), withShort }) => {
+  const { values, setFieldValue } = useFormikContext();
+  const pro = useOverview("pro");
+  const [own] = useState(values.wait);
+  const presets =
+    withShort && pro ? [...SHORT_WAITS, ...DAY_PRESETS] : DAY_PRESETS;
+  const presetLabels = presets.map(waitLength);
+  const labelOf = (minutes) =>
+    !presets.includes(minutes) && presetLabels.includes(waitLength(minutes))
+      ? t("form.currentWait")
+      : waitLength(minutes);
+
+  const options = union(presets, [own, values.wait])
+    .filter((wait) => wait !== CUSTOM_WAIT)
+    .sort((a, b) => a - b)
+    .map((minutes) => ({
+      value: minutes,
+      label: labelOf(minutes),
+      disabled: minutes !== own && !canChooseWait(pro, minutes),
+    }));
+
+  return (
+    <>
+      <Choices
+        label={label}
+        options={[
+          ...options,
+          { value: CUSTOM_WAIT, label: t("form.customWait") },
+        ]}
+        value={values.wait}
+        onChange={(wait) => setFieldValue("wait", wait)}
+      />
+      {values.wait === CUSTOM_WAIT && (
+        <FormField
+          name="customDays"
+          label={t("form.customDays")}
+          inputMode="numeric"
+          autoFocus
+        />
+      )}
+    </>
+  );
+};
+
+export default WaitField;

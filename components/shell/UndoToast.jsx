@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { UNDO_MS, undoEndsAt } from "../../rules/decision";
+import clock from "../../services/device/clock";
+import { undoDecision } from "../../services/commands/decisions";
+import { t } from "../../utils/i18n";
+import { attempt } from "../store/notices";
+import { GUTTER } from "../Theme";
+import Text from "../ui/Text";
+import Toast from "../ui/Toast";
+import Touchable from "../ui/Touchable";
+import useTapGuard from "../ui/useTapGuard";
+import { swipeAway } from "./useOpenUndos";
+
+/** `row` is its place in the stack of toasts, which changes when another one goes. */
+const UndoToast = ({ undo, row }) => {
+  const [msLeft] = useState(() => undoEndsAt(undo) - clock.now());
+  const locked = useTapGuard(row);
+  const message = t(`decide.toast.${undo.state}`, { name: undo.title });
+  return (
+    <Toast
+      message={message}
+      lines={1}
+      msLeft={msLeft}
+      msTotal={UNDO_MS}
+      onDismiss={() => swipeAway(undo)}
+    >
+      <Touchable
+        label={t("decide.undo")}
+        hint={message}
+        disabled={locked}
+        onPress={() => attempt(undoDecision(undo.itemId))}
+        style={styles.action}
+      >
+        <Text variant="small" weight="bold" tone="toastAction">
+          {t("decide.undo")}
+        </Text>
+      </Touchable>
+    </Toast>
+  );
+};
+
+const styles = StyleSheet.create({ action: { paddingHorizontal: GUTTER } });
+
+export default UndoToast;

@@ -1,0 +1,4 @@
+export default {
+  leaveTitle: "Discard what you typed?",
+  keepEditing: "Keep editing",
+};

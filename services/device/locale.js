@@ -1,0 +1,16 @@
+import countryToCurrency from "country-to-currency";
+import { getLocales } from "expo-localization";
+import once from "lodash/once";
+import { isCurrency } from "../../utils/currencies";
+
+// Linux browsers can report "en-US@posix", which `Intl` rejects.
+export const deviceLocale = once(
+  () => getLocales()[0].languageTag.split("@")[0],
+);
+
+export const regionCurrency = () => {
+  const [{ currencyCode, regionCode }] = getLocales();
+  // Browsers give the region but not its currency.
+  const code = currencyCode ?? countryToCurrency[regionCode];
+  return isCurrency(code) ? code : "USD";
+};

@@ -1,0 +1,69 @@
+import { AppState } from "react-native";
+import { nextChangeAt } from "../../rules/nextChange";
+import { MINUTE_MS } from "../../utils/dates";
+import { refreshEntitlement } from "../billing";
+import {
+  entitlementStore,
+  loadCachedEntitlement,
+} from "../billing/entitlement";
+import clock from "../device/clock";
+import { loadFlags } from "../device/flags";
+import { overviewStore } from "../sync/live";
+import { forgetArmed } from "../notifier/syncNotifications";
+import { sync, syncEffects, syncScreens } from "../sync";
+
+/** Reads what the first screen needs. Rejects when the database won't open. */
+export const loadApp = async () => {
+  await Promise.all([loadFlags(), loadCachedEntitlement()]);
+  await syncScreens();
+};
+
+/** Syncs when time next changes something. Until then it only looks at the clock. */
+const watchTheTime = () => {
+  let timer;
+  const waitUntil = (instant) => {
+    clearTimeout(timer);
+    const left = instant - clock.now();
+    // Timers stand still while a device sleeps and ignore a changed clock, so each is short.
+    // A change that is overdue (its write failed) is tried again after a pause.
+    const pause = left > 0 ? Math.min(left, MINUTE_MS) : 1000;
+    timer = setTimeout(
+      () => (clock.now() >= instant ? sync() : waitUntil(instant)),
+      pause,
+    );
+  };
+  const plan = (overview) =>
+    waitUntil(
+      nextChangeAt(
+        overview,
+        entitlementStore.getState().entitlement,
+        clock.now(),
+      ),
+    );
+
+  plan(overviewStore.getState());
+  const unsubscribe = overviewStore.subscribe(plan);
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+};
+
+/** Keeps a loaded app up to date until the returned function is called. */
+export const runApp = () => {
+  forgetArmed();
+  syncEffects();
+  refreshEntitlement();
+
+  const foregrounding = AppState.addEventListener("change", (state) => {
+    if (state !== "active") return;
+    sync();
+    refreshEntitlement();
+  });
+  const stops = [
+    watchTheTime(),
+    entitlementStore.subscribe(sync),
+    () => foregrounding.remove(),
+  ];
+  return () => stops.forEach((stop) => stop());
+};
