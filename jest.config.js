@@ -24,6 +24,15 @@ const phone = (platform, files) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        caller: { name: "metro", bundler: "jest", platform },
+        plugins: [require.resolve("./tests/support/restartable")],
+      },
+    ],
+  },
   testMatch: [`<rootDir>/tests/{screens,services}/**/${files}.test.js`],
   setupFiles: ["./tests/support/hermes.js"],
   setupFilesAfterEnv: ["mocks/phone", "mocks/storage", "mocks/ui", "setup"].map(

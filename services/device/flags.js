@@ -3,7 +3,14 @@ import { createStore } from "zustand/vanilla";
 import report from "./report";
 
 const KEY = "flags";
-const DEFAULTS = { onboarded: false, theme: "system", summarySeenWeek: null };
+const DEFAULTS = {
+  onboarded: false,
+  theme: "system",
+  summarySeenWeek: null,
+  checkedOn: null,
+  backupAt: null,
+  backupAskedAt: null,
+};
 
 /** Simple preferences. Losing them loses none of the user's records. */
 export const flagStore = createStore(() => DEFAULTS);

@@ -6,8 +6,7 @@ import {
   screen,
 } from "expo-router/testing-library";
 import { ActionSheetIOS, AppState, Platform } from "react-native";
-import { useNotices } from "../../components/store/notices";
-import { closeDatabase } from "../../services/db/connection";
+import { endProcess } from "./process";
 import { drain } from "./time";
 
 export { screen };
@@ -38,7 +37,6 @@ export const wait = async (ms = 600) => {
 };
 
 export const launch = async (initialUrl = "/") => {
-  useNotices.setState(useNotices.getInitialState());
   renderRouter("./app", { initialUrl });
   await settle();
   await wait();
@@ -46,8 +44,7 @@ export const launch = async (initialUrl = "/") => {
 
 export const quit = async () => {
   screen.unmount();
-  await drain();
-  await closeDatabase();
+  await endProcess();
 };
 
 export const relaunch = async (initialUrl) => {

@@ -1,12 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup } from "@testing-library/react-native";
-import { closeDatabase } from "../../services/db/connection";
-import { clearFlags } from "../../services/device/flags";
 import { resetFileSystem } from "./doubles/fileSystem";
 import { resetNotifier } from "./doubles/notifier";
 import { resetSqlite } from "./doubles/sqlite";
 import { resetPro } from "./pro";
-import { drain, START } from "./time";
+import { endProcess } from "./process";
+import { START } from "./time";
 import { nativeWidget } from "./widget";
 
 jest.mock("expo-crypto", () => ({
@@ -31,13 +30,9 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
-  await drain();
-  await closeDatabase();
+  await endProcess();
   resetSqlite();
   resetFileSystem();
-  // Required late, so that a test file can still choose another Notifier.
-  require("../../services/notifier/syncNotifications").forgetArmed();
-  await clearFlags();
   await AsyncStorage.clear();
   expect(require("../../services/device/report").mock.calls).toEqual([]);
 });
