@@ -1,18 +1,22 @@
 // expo-sharing labels its iOS extension "expo-sharing-extension". People should see the app's name.
-const { IOSConfig, withXcodeProject } = require("expo/config-plugins");
+const { readFileSync, writeFileSync } = require("node:fs");
+const { join } = require("node:path");
+const { withFinalizedMod } = require("expo/config-plugins");
 
+const DISPLAY_NAME = /(?<=<key>CFBundleDisplayName<\/key>\s*<string>)[^<]*/;
+
+// The target has its own Info.plist, so it ignores the INFOPLIST_KEY_ build settings.
 module.exports = (config) =>
-  withXcodeProject(config, (mod) => {
-    const project = mod.modResults;
-    const [, target] = IOSConfig.Target.findNativeTargetByName(
-      project,
-      "expo-sharing-extension",
-    );
-    IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
-      project,
-      target.buildConfigurationList,
-    ).forEach(([, { buildSettings }]) => {
-      buildSettings.INFOPLIST_KEY_CFBundleDisplayName = `"${config.name}"`;
-    });
-    return mod;
-  });
+  withFinalizedMod(config, [
+    "ios",
+    (mod) => {
+      const { platformProjectRoot } = mod.modRequest;
+      const path = join(
+        platformProjectRoot,
+        "expo-sharing-extension/Info.plist",
+      );
+      const info = readFileSync(path, "utf8");
+      writeFileSync(path, info.replace(DISPLAY_NAME, config.name));
+      return mod;
+    },
+  ]);

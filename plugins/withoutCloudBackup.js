@@ -1,14 +1,13 @@
 // iOS has no manifest switch for backups: the app flags each folder at launch.
 const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
 
+// Documents holds the database, photos, snapshots and any damaged file that was set aside.
 // The app group's preferences hold what the widget shows, an item's name included.
 const excludeFolders = (appGroup) => `
     let files = FileManager.default
-    let documents = files.urls(for: .documentDirectory, in: .userDomainMask)[0]
     let group = files.containerURL(forSecurityApplicationGroupIdentifier: "${appGroup}")
     let folders = [
-      documents.appendingPathComponent("SQLite"),
-      documents.appendingPathComponent("photos"),
+      files.urls(for: .documentDirectory, in: .userDomainMask).first,
       group?.appendingPathComponent("Library/Preferences"),
     ]
     for folder in folders.compactMap({ $0 }) {
