@@ -1,5 +1,6 @@
 import memoize from "lodash/memoize";
-import { isCurrency, minorDigits } from "./currencies";
+import { isWrittenWhole, minorDigits } from "./currencies";
+import { currenciesMarked, tidyMark } from "./currencyMarks";
 
 const MAJOR_LIMIT = 1e10;
 const MAX_TYPED_LENGTH = 64;
@@ -57,9 +58,12 @@ export const toAsciiNumber = (text) =>
     .replace(/\s+/g, " ")
     .trim();
 
-const decimalMark = memoize((locale) =>
-  toAsciiNumber(new Intl.NumberFormat(locale).format(1.5)).charAt(1),
-);
+const separatorsOf = memoize((locale) => {
+  const marks = toAsciiNumber(
+    new Intl.NumberFormat(locale).format(1234567.5),
+  ).match(/\D/g);
+  return { group: marks.slice(-2, -1)[0], decimal: marks.pop() };
+});
 
 /** An amount as the text of a price field, which `parseTypedPrice` reads back unchanged. */
 export const toTypedPrice = (minor, currency, locale) =>
@@ -67,83 +71,71 @@ export const toTypedPrice = (minor, currency, locale) =>
     ? ""
     : (minor / minorPerMajor(currency))
         .toFixed(minorDigits(currency))
-        .replace(".", decimalMark(locale));
+        .replace(".", separatorsOf(locale).decimal);
 
-const tidyMark = (mark) => mark.replace(/[\d\s.,]/g, "").toUpperCase();
-
-// Lettered marks that people write, beyond the symbols that `Intl` gives.
-const LOCAL_MARKS = {
-  AED: "دإ DH DHS",
-  CHF: "FR SFR",
-  CNY: "元 RMB",
-  CZK: "KČ",
-  EUR: "EURO EUROS",
-  HUF: "FT",
-  INR: "RS",
-  JPY: "円 YEN",
-  KRW: "원",
-  PEN: "S/",
-  PLN: "ZŁ ZL",
-  RUB: "РУБ Р",
-  SAR: "رس SR",
-  SEK: "KR",
-  SGD: "S$",
-  TRY: "TL",
-  UAH: "ГРН",
-  USD: "US$",
-  VND: "Đ",
-};
-
-const marksOf = memoize((currency, locale) => {
-  const written = [
-    [locale, "symbol"],
-    ["en", "symbol"],
-    ["en", "narrowSymbol"],
-  ].map(([tag, display]) =>
-    toAsciiNumber(formatter(currency, tag, 0, display).format(1)),
-  );
-  const local = LOCAL_MARKS[currency]?.split(" ") ?? [];
-  return [currency, ...written, ...local].map(tidyMark);
-}, byArguments);
+// What `Intl` prints adds the rarer signs. On iOS it has no narrow symbols, so the table can't lean on it.
+const printedMarks = memoize(
+  (currency, locale) =>
+    [
+      [locale, "symbol"],
+      ["en", "symbol"],
+      ["en", "narrowSymbol"],
+    ].map(([tag, display]) =>
+      tidyMark(toAsciiNumber(formatter(currency, tag, 0, display).format(1))),
+    ),
+  byArguments,
+);
 
 const isOwnMark = (mark, currency, locale) => {
-  const own = marksOf(currency, locale);
   // "$45 USD" and "AU$45" carry two marks, or part of the code.
   const rest = mark
     .replace(currency, "")
     .replace(currency.slice(0, 2) + "$", "$");
-  return !rest || own.includes(mark) || own.includes(rest);
+  const isOwn = (text) =>
+    currenciesMarked(text).includes(currency) ||
+    printedMarks(currency, locale).includes(text);
+  return !rest || isOwn(mark) || isOwn(rest);
 };
 
 const isMoneyMark = (mark) =>
-  /[$¢-¥฿\u20a0-\u20bf]/.test(mark) ||
-  isCurrency(mark) ||
-  Object.values(LOCAL_MARKS).some((marks) => marks.split(" ").includes(mark));
+  /[$¢-¥฿\u20a0-\u20bf]/.test(mark) || currenciesMarked(mark).length > 0;
 
 // Western (1,234,567), Indian (12,34,567) and East Asian (123,4567) grouping.
 const GROUPED = /^\d+$|^[1-9]\d{0,2}(_\d{2,3})*_\d{3}$|^[1-9]\d{0,3}(_\d{4})+$/;
 
-/** Where the decimal mark is in a figure, or -1 when its separators only group. */
-const findDecimal = (figure, locale) => {
+/** Where the decimal mark is in a figure: -1 when its separators only group, and null when it can be read both ways. */
+const findDecimal = (figure, currency, locale) => {
   const at = Math.max(figure.lastIndexOf("."), figure.lastIndexOf(","));
   if (at < 0 || figure.indexOf(figure[at]) < at) return -1;
-  const couldGroup = /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure);
-  return couldGroup && figure[at] !== decimalMark(locale) ? -1 : at;
+  if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(figure)) return at;
+  if (isWrittenWhole(currency)) return -1;
+  const { group, decimal } = separatorsOf(locale);
+  if (minorDigits(currency) === 2) return figure[at] === decimal ? null : -1;
+  if (figure[at] === decimal) return at;
+  return figure[at] === group ? -1 : null;
+};
+
+/** The two amounts that an "ambiguous" price such as "1.500" can mean, in minor units. */
+export const bothReadings = (text, currency) => {
+  const thousands =
+    toAsciiNumber(text).replace(/\D/g, "") * minorPerMajor(currency);
+  return [thousands, Math.round(thousands / 1000)];
 };
 
 /**
  * Reads a price as people type it. Gives `{ minor }`, null when blank, or `{ error }`:
- * "unreadable", "negative", "otherCurrency", "decimals" or "tooLarge".
+ * "unreadable", "negative", "otherCurrency", "ambiguous", "decimals" or "tooLarge".
  */
 export const parseTypedPrice = (text, currency, locale) => {
   const typed = toAsciiNumber(String(text ?? ""));
   if (!typed) return { minor: null };
   if (typed.length > MAX_TYPED_LENGTH) return { error: "unreadable" };
 
-  // "45,-" is how much of Europe writes a whole amount.
+  // Whole amounts are written "45,-" in much of Europe and "45/-" in India, and "49€90" has its cents last.
   // A point straight after a letter ends an abbreviation, as in "Rs.45".
   const parts = typed
-    .replace(/(\d) ?[.,:][-–—]+/, "$1")
+    .replace(/(\d) ?[.,:/][-–—]+/, "$1")
+    .replace(/^(\d[\d. ]*?) ?€ ?(\d\d)$/, "$1,$2€")
     .replace(/([a-zа-я\u0620-\u064a/])\./gi, "$1 ")
     .match(/^([^\d.,]*)([.,]?\d[\d.,' ]*)(\D*)$/);
   if (!parts) return { error: "unreadable" };
@@ -158,7 +150,8 @@ export const parseTypedPrice = (text, currency, locale) => {
   }
 
   const number = figure.trim();
-  const at = findDecimal(number, locale);
+  const at = findDecimal(number, currency, locale);
+  if (at === null) return { error: "ambiguous" };
   const whole = (at < 0 ? number : number.slice(0, at)).trim() || "0";
   const fraction = at < 0 ? "" : number.slice(at + 1).trim();
   if (!GROUPED.test(whole.replace(/\D/g, "_")) || /\D/.test(fraction)) {

@@ -1,5 +1,7 @@
-import trim from "lodash/trim";
+import { currencyOf } from "./currencyMarks";
 import { MAX_LINK_LENGTH, toWebLink } from "./links";
+import { findPrice, toMinor } from "./priceText";
+import { readMessage } from "./sharedMessage";
 
 // Room for a long message and its link. Apps can share whole documents.
 const MAX_LENGTH = 8 * MAX_LINK_LENGTH;
@@ -7,7 +9,6 @@ const MAX_LENGTH = 8 * MAX_LINK_LENGTH;
 const LINK =
   /(?:https?:\/\/|\bwww\.)[^\s<>"“”«»\u3001-\u301f！（），：；？]+/gi;
 const OPENERS = { ")": "(", "]": "[", "}": "{" };
-const JOINERS = " -–—:：|•,、。";
 
 const count = (text, character) => text.split(character).length - 1;
 
@@ -25,14 +26,7 @@ const withoutPunctuation = (link) => {
   }
 };
 
-const toTitle = (text) => {
-  const words = trim(text.replace(/\s+/g, " "), JOINERS);
-  return /[^\s!-/:-@[-`{-~“”«»（）「」]/.test(words)
-    ? words.replace(/^["“]([^"“”]+)["”]$/, "$1")
-    : null;
-};
-
-/** The first link in text that another app shared, and the words that came with it. */
+/** The first link in text that another app shared, and the name and price that came with it, as `{ url, title, priceText }`. */
 export const readSharedText = (shared) => {
   const text = String(shared ?? "").slice(0, MAX_LENGTH);
   for (const { 0: found, index } of text.matchAll(LINK)) {
@@ -41,9 +35,25 @@ export const readSharedText = (shared) => {
     if (!url) continue;
     const before = text.slice(0, index).replace(/[([<"“«（「]$/, "");
     const after = text.slice(index + found.length).replace(LINK, "");
-    return { url, title: toTitle(before) ?? toTitle(after) };
+    const [first, second] = [before, after].map((words) =>
+      readMessage(words, url),
+    );
+    return {
+      url,
+      title: first.title ?? second.title,
+      priceText: first.priceText ?? second.priceText,
+    };
   }
   // Without a scheme, only a path tells a link from a name such as "Dr.Martens".
   const url = text.includes("/") ? toWebLink(text) : null;
-  return { url, title: url ? null : toTitle(text) };
+  return { url, ...readMessage(url ? "" : text) };
+};
+
+/** A message's price as `{ priceMinor, currency }`, or null. `fallback` settles a shared mark such as "$", or none. */
+export const readPriceText = (priceText, fallback) => {
+  const figure = findPrice(priceText ?? "");
+  if (!figure) return null;
+  const currency = currencyOf(figure.mark, () => [fallback]);
+  const priceMinor = toMinor(figure, currency);
+  return priceMinor === null ? null : { priceMinor, currency };
 };

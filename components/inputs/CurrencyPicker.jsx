@@ -1,26 +1,13 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
-import { CURRENCIES } from "../../utils/currencies";
+import { searchCurrencies } from "../../utils/currencySearch";
 import { t } from "../../utils/i18n";
-import { foldForSearch } from "../../utils/text";
 import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
-
-const COMMON = ["USD", "EUR", "GBP", "CAD", "AUD", "INR", "JPY"];
-
-const matching = (search, current) => {
-  const wanted = foldForSearch(search.trim());
-  const first = [wanted.toUpperCase(), current, ...COMMON];
-  const rank = ({ code }) =>
-    first.includes(code) ? first.indexOf(code) : first.length;
-  return CURRENCIES.filter(({ code, name }) =>
-    foldForSearch(`${code} ${name}`).includes(wanted),
-  ).sort((a, b) => rank(a) - rank(b) || (a.code < b.code ? -1 : 1));
-};
 
 /** A searchable list of currencies, open while it is rendered. */
 const CurrencyPicker = ({ value, onChange, onClose }) => {
@@ -42,7 +29,7 @@ const CurrencyPicker = ({ value, onChange, onClose }) => {
       <FlatList
         role="radiogroup"
         aria-label={t("price.currency")}
-        data={matching(search, value)}
+        data={searchCurrencies(search, value)}
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text tone="muted">{t("price.noCurrency")}</Text>}

@@ -3,7 +3,23 @@ export default {
   currencyIs: "Currency: %{currency}",
   searchCurrencies: "Search currencies",
   noCurrency: "No currency matches.",
+  // What people search for, beyond the names of currencies and countries in ISO 4217.
+  otherNames: {
+    AED: "Dubai",
+    CNY: "RMB",
+    EUR: "Europe, Holland",
+    GBP: "UK, British, England, Scotland, Wales",
+    JPY: "Japanese",
+    KRW: "South Korean",
+    PLN: "Polish",
+    RUB: "Rouble",
+    TRY: "Turkey",
+    USD: "USA, American",
+    VND: "Vietnamese",
+  },
   errors: {
+    ambiguous:
+      "That could be %{thousands} or %{units}. Type the one that you mean.",
     unreadable: "Enter a number, such as %{example}.",
     negative: "This can't be negative.",
     otherCurrency:

@@ -1,20 +1,22 @@
 import { object } from "yup";
 import { minorDigits } from "../../utils/currencies";
 import { t } from "../../utils/i18n";
-import { parseTypedPrice, toTypedPrice } from "../../utils/money";
+import { bothReadings, parseTypedPrice, toTypedPrice } from "../../utils/money";
 import { checked } from "./checks";
 
 export const priceMessage = (text, currency, locale) => {
   const { error } = parseTypedPrice(text, currency, locale);
-  const example = toTypedPrice(4550, currency, locale);
-  return (
-    error &&
-    t(`price.errors.${error}`, {
-      currency,
-      example,
-      count: minorDigits(currency),
-    })
-  );
+  if (!error) return undefined;
+  const typed = (minor) => toTypedPrice(minor, currency, locale);
+  if (error === "ambiguous") {
+    const [thousands, units] = bothReadings(text, currency).map(typed);
+    return t("price.errors.ambiguous", { thousands, units });
+  }
+  return t(`price.errors.${error}`, {
+    currency,
+    example: typed(4550),
+    count: minorDigits(currency),
+  });
 };
 
 export const priceSchema = (locale) =>

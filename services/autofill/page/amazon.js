@@ -1,7 +1,7 @@
 import { priceOf } from "./choosePrice";
 import { findElements, textOf } from "./markup";
 import { firstPhoto } from "./photo";
-import { findPrice } from "./priceText";
+import { findPrice } from "../../../utils/priceText";
 
 // Amazon publishes no product metadata. These are its price boxes on desktop
 // and phone pages, from today's layout back to older ones, then books and music.

@@ -1,6 +1,7 @@
 import { minorPerMajor } from "../../../utils/money";
-import { currencyOf, toCurrency } from "./currency";
-import { findPrice, toMinor } from "./priceText";
+import { currencyOf } from "../../../utils/currencyMarks";
+import { findPrice, toMinor } from "../../../utils/priceText";
+import { toCurrency } from "./currency";
 
 // Standard rates of VAT and GST, in percent.
 const TAX_RATES = [

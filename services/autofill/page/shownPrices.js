@@ -1,9 +1,9 @@
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
-import { MARK } from "./currency";
+import { MARK } from "../../../utils/currencyMarks";
 import { readStretch, tidy } from "./markup";
 import { elementJudge, judgeWords } from "./priceContext";
-import { findFigures } from "./priceText";
+import { findFigures } from "../../../utils/priceText";
 
 // How much markup on each side of the product's heading is read.
 const BEFORE = 12_000;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { extractProduct } from "../../../services/autofill/extractProduct";
-import { findPrice, toMinor } from "../../../services/autofill/page/priceText";
+import { findPrice, toMinor } from "../../../utils/priceText";
 import { CURRENCIES, isCurrency } from "../../../utils/currencies";
 import { formatMoney, isValidMinor } from "../../../utils/money";
 

@@ -1,10 +1,8 @@
-import { minorDigits } from "../../../utils/currencies";
-import {
-  isValidMinor,
-  minorPerMajor,
-  toAsciiNumber,
-} from "../../../utils/money";
-import { MARK } from "./currency";
+import { minorDigits } from "./currencies";
+import { MARK } from "./currencyMarks";
+import { isValidMinor, minorPerMajor, toAsciiNumber } from "./money";
+
+// Prices as shops print them. Typed ones, which may be refused, are read in money.js.
 
 const MAX_LENGTH = 200;
 // Grouped (1 234 567 or 12,34,567) or plain. Spaces creep in where markup splits off the cents.
@@ -13,7 +11,7 @@ const FIGURE =
 const MARK_BEFORE = new RegExp(`(${MARK}) ?$`);
 const MARK_AFTER = new RegExp(`^(?:[.,][-–—]+)? ?(${MARK})`);
 
-/** The figures in a page's text, as `{ whole, fraction, mark, before, after }`. */
+/** The figures in a text, as `{ whole, fraction, mark, before, after }`. */
 export const findFigures = (text) => {
   const plain = toAsciiNumber(text.slice(0, MAX_LENGTH));
   return [...plain.matchAll(FIGURE)].map((match) => {
