@@ -1,3 +1,4 @@
+import { priceScale } from "../utils/currencies";
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, toIso } from "../utils/dates";
 import { minorPerMajor } from "../utils/money";
 
@@ -45,17 +46,32 @@ export const coarseSpan = (ms, round = Math.round) => {
 /** In major units. Both edges belong to the middle band. */
 export const PRICE_BAND_EDGES = { low: 50, high: 300 };
 
-export const priceBand = ({ priceMinor, currency }) => {
-  if (priceMinor === null) return null;
-  const major = priceMinor / minorPerMajor(currency);
-  if (major < PRICE_BAND_EDGES.low) return "low";
-  return major <= PRICE_BAND_EDGES.high ? "middle" : "high";
+/** Each band's first and last price in a currency's minor units. */
+export const priceBands = (currency) => {
+  const [low, high] = Object.values(PRICE_BAND_EDGES).map(
+    (major) => major * minorPerMajor(currency),
+  );
+  return [
+    { band: "low", min: 0, max: low - 1 },
+    { band: "middle", min: low, max: high },
+    { band: "high", min: high + 1, max: Number.MAX_SAFE_INTEGER },
+  ];
 };
+
+export const priceBand = ({ priceMinor, currency }) =>
+  priceMinor === null
+    ? null
+    : priceBands(currency).find(({ max }) => priceMinor <= max).band;
 
 const SUITED_DAYS = { middle: 7, high: 14 };
 
 /** A longer wait that would suit the price, in days, or null when the chosen one does. */
-export const suggestLongerWait = (item) => {
-  const days = SUITED_DAYS[priceBand(item)];
-  return days && days * DAY_MINUTES > item.cooldownMinutes ? days : null;
+export const suggestLongerWait = ({
+  priceMinor,
+  currency,
+  cooldownMinutes,
+}) => {
+  const scaled = priceMinor && priceMinor / priceScale(currency);
+  const days = SUITED_DAYS[priceBand({ priceMinor: scaled, currency })];
+  return days && days * DAY_MINUTES > cooldownMinutes ? days : null;
 };

@@ -15,6 +15,8 @@ export default {
   writeFailed:
     "Couldn't save that, so nothing changed. Check that the device has free space, then try again.",
 
+  // Locale tags that give dates in this language, for a device set to another.
+  dates: { language: "en", dayFirst: "en-GB", monthFirst: "en-US" },
   factSeparator: " · ",
   listSeparator: ", ",
   noPrice: "No price",

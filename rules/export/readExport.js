@@ -1,7 +1,7 @@
 import isPlainObject from "lodash/isPlainObject";
 import { t } from "../../utils/i18n";
 import Refusal from "../Refusal";
-import { EXPORT_FORMAT, SETTINGS_FIELDS, TABLE_FIELDS } from "./records";
+import { EXPORT_FORMAT, SETTINGS_READERS, TABLE_FIELDS } from "./records";
 
 const MAX_MEGABYTES = 50;
 const RECORDS_PER_STEP = 500;
@@ -45,7 +45,8 @@ const readRecord = (fields, given, known, name) => {
 const checkOutline = (file) => {
   if (file?.format > EXPORT_FORMAT) refuse("newer");
   if (!file?.items && !file?.format) refuse("notExport");
-  if (file.format !== EXPORT_FORMAT) refuse("missing", { part: "format" });
+  if (![1, EXPORT_FORMAT].includes(file.format))
+    refuse("missing", { part: "format" });
   for (const table in TABLE_FIELDS) {
     if (!Array.isArray(file[table])) refuse("missing", { part: table });
   }
@@ -66,7 +67,7 @@ export const readExport = async ({ size, bytes }, onProgress) => {
   const file = parse(decode(await bytes()));
   checkOutline(file);
 
-  const settings = readRecord(SETTINGS_FIELDS, file.settings, {}, () =>
+  const settings = readRecord(SETTINGS_READERS, file.settings, {}, () =>
     t("data.records.settings"),
   );
   const data = { settings };

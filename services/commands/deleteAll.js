@@ -1,6 +1,6 @@
 import { TABLE_FIELDS } from "../../rules/export/records";
 import { WEEKLY_ID } from "../../rules/reminders";
-import { read } from "../db/connection";
+import { inTurn } from "../db/connection";
 import { seedDefaults } from "../db/defaults";
 import { clearFlags } from "../device/flags";
 import report from "../device/report";
@@ -32,7 +32,7 @@ const CLEAN_UPS = [
   clearFlags,
   emptyCache,
   () => Notifier.dismiss(WEEKLY_ID),
-  () => read((db) => db.execAsync("VACUUM")),
+  () => inTurn((db) => db.execAsync("VACUUM")),
 ];
 
 /** Leaves the app as on its first launch, except that Pro stays. */

@@ -3,7 +3,7 @@ import { isActive, withWait } from "../../rules/item";
 import { needsNewReflection, pickReflection } from "../../rules/reflection";
 import Refusal from "../../rules/Refusal";
 import { canChooseList, canChooseWait, hasRoom } from "../../rules/tier";
-import { localDay, toIso } from "../../utils/dates";
+import { localDay, localMinute, toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import { withLookups } from "../db/itemRow";
 import { insert, one, remove, update } from "../db/rows";
@@ -61,6 +61,7 @@ export const stashItem = command(async (db, { now, pro }, fields) => {
     ...withWait(stashedAt, fields.cooldownMinutes, now),
     stashedAt,
     stashedOn: localDay(now),
+    stashedMinute: localMinute(now),
     reflectionQuestion: pickReflection(
       fields,
       await readCategory(db, fields.categoryId),

@@ -93,5 +93,5 @@ export const replaceData = command(async (db, _, data, onProgress) => {
     }
   }
   await keepDrafts(db, drafts, defaultList.id);
-  await update(db, "settings", 1, { ...data.settings, onboarded: true });
+  await update(db, "settings", 1, data.settings);
 });

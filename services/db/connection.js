@@ -30,11 +30,14 @@ const enqueue = (task) => {
   return result;
 };
 
-/** Runs `task(db)` in its turn. A task must not wait for another `read` or `transact`. */
-export const read = (task) =>
+/** Runs `task(db)` in its turn. A task must not wait for another one. */
+export const inTurn = (task) =>
   enqueue(async () => task((database ??= await open())));
 
-export const transact = (task) => read((db) => inTransaction(db, task));
+/** For a task that changes nothing. */
+export const read = inTurn;
+
+export const transact = (task) => inTurn((db) => inTransaction(db, task));
 
 export const closeDatabase = () =>
   enqueue(async () => {

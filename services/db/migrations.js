@@ -1,10 +1,11 @@
 import { seedDefaults } from "./defaults";
+import { toFormat2 } from "./format2";
 import OpenError from "./OpenError";
 import { FIRST_SCHEMA } from "./schema";
 import { inTransaction } from "./transaction";
 
-/** Append only. A database's `user_version` is the number of these that it has had. */
-export const MIGRATIONS = [FIRST_SCHEMA];
+/** Append only. Each is SQL or a function of the database, whose `user_version` counts those that it has had. */
+export const MIGRATIONS = [FIRST_SCHEMA, toFormat2];
 
 /** All pending steps share a transaction, so a failure leaves the file as it was. */
 export const migrate = async (db) => {
@@ -15,7 +16,9 @@ export const migrate = async (db) => {
   if (version === MIGRATIONS.length) return;
 
   await inTransaction(db, async () => {
-    for (const step of MIGRATIONS.slice(version)) await db.execAsync(step);
+    for (const step of MIGRATIONS.slice(version)) {
+      await (typeof step === "string" ? db.execAsync(step) : step(db));
+    }
     await seedDefaults(db);
     await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });

@@ -1,20 +1,18 @@
 // Table and column names here come from the app's code. Values are always bound.
+import { columnsStoredAs } from "../../rules/fields";
 
-const BOOLEANS = [
-  "builtIn",
-  "isDefault",
-  "notifyDue",
-  "notifyWeekly",
-  "onboarded",
-  "savedSince",
-];
+// An Undo is no record of the user's, so its column is named here.
+const BOOLEANS = [...new Set(columnsStoredAs("boolean")), "savedSince"];
+const OBJECTS = columnsStoredAs("json");
 
 /** A row as the app's record: real booleans, and answers as an object. */
 const toRecord = (row) => {
   for (const column of BOOLEANS) {
     if (column in row) row[column] = row[column] === 1;
   }
-  if (row.answers) row.answers = JSON.parse(row.answers);
+  for (const column of OBJECTS) {
+    if (row[column]) row[column] = JSON.parse(row[column]);
+  }
   return row;
 };
 
@@ -47,6 +45,17 @@ export const update = async (db, table, id, changes) => {
     ...Object.values(changes).map(toValue),
     id,
   ]);
+};
+
+/** Writes the same fields of many records in one statement. Each has its `id`. */
+export const updateMany = async (db, table, records) => {
+  if (records.length === 0) return;
+  const { id, ...changes } = records[0];
+  await db.runAsync(
+    `UPDATE ${table} SET ${Object.keys(changes).map((column) => `${column} = value ->> '${column}'`)}
+     FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
+    [JSON.stringify(records)],
+  );
 };
 
 export const remove = (db, table, id) =>

@@ -1,15 +1,13 @@
 import sumBy from "lodash/sumBy";
 import { canUndo } from "../../rules/decision";
+import { SETTINGS_FIELDS } from "../../rules/fields/settings";
 import { totalOf } from "../../rules/totals";
 import { localDay } from "../../utils/dates";
 import { all, one } from "../db/rows";
 import { readUndos } from "./undos";
 
 export const readSettings = (db) =>
-  one(
-    db,
-    "SELECT currency, defaultCooldownMinutes, notifyDue, notifyWeekly, onboarded FROM settings",
-  );
+  one(db, `SELECT ${Object.keys(SETTINGS_FIELDS)} FROM settings`);
 
 export const readCategories = (db) =>
   all(db, "SELECT * FROM categories ORDER BY builtIn DESC, rowid");

@@ -56,6 +56,8 @@ export const runApp = () => {
   refreshEntitlement();
 
   const foregrounding = AppState.addEventListener("change", (state) => {
+    // Reminders get their badge numbers as the app leaves.
+    if (state === "background") syncEffects();
     if (state !== "active") return;
     sync();
     refreshEntitlement();

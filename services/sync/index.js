@@ -1,11 +1,12 @@
 import { coalesce } from "../../utils/coalesce";
 import { currentContext } from "./context";
-import { transact } from "../db/connection";
+import { inTurn } from "../db/connection";
 import { flagStore, setFlags } from "../device/flags";
-import { overviewStore, publish } from "./live";
+import { overviewStore, readWatched, showOverview } from "./live";
 import { syncNotifications } from "../notifier/syncNotifications";
 import { sweepPhotos } from "../photos";
 import report from "../device/report";
+import { readOverview } from "../queries/overview";
 import { settle } from "./settle";
 import { syncWidget } from "../widget";
 
@@ -16,11 +17,19 @@ const runners = EFFECTS.map((effect) =>
   coalesce(() => effect(overviewStore.getState()).catch(report)),
 );
 
-export const syncScreens = async () => {
+const catchUp = async (db) => {
+  // Read in this task's turn: an earlier time would put a fresh decision in the future.
   const context = currentContext();
   // With a full disk, the user can still read what they have.
-  await transact((db) => settle(db, context)).catch(report);
-  await publish(context);
+  await settle(db, context).catch(report);
+  return Promise.all([readOverview(db, context), readWatched(db)]);
+};
+
+/** Delivers all that is on screen in one tick, so that it paints together. */
+export const syncScreens = async () => {
+  const [overview, deliver] = await inTurn(catchUp);
+  showOverview(overview);
+  deliver();
   const { onboarded } = overviewStore.getState().settings;
   if (onboarded !== flagStore.getState().onboarded) setFlags({ onboarded });
 };

@@ -2,7 +2,6 @@ import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
 import { createStore } from "zustand/vanilla";
 import { read } from "../db/connection";
-import { readOverview } from "../queries/overview";
 
 /** The result of `readOverview`, or null before the first one. */
 export const overviewStore = createStore(() => null);
@@ -28,20 +27,20 @@ export const watch = (query, onResult) => {
   return () => watchers.delete(watcher);
 };
 
-/** Reads everything on screen, then delivers it in one tick, so that it paints together. */
-export const publish = async (context) => {
-  const [overview, ...deliveries] = await read((db) =>
-    Promise.all([
-      readOverview(db, context),
-      ...Array.from(watchers, (watcher) => evaluate(db, watcher)),
-    ]),
+/** Reads the queries that are on screen, and gives a function that delivers them all in one tick. */
+export const readWatched = async (db) => {
+  const deliveries = await Promise.all(
+    Array.from(watchers, (watcher) => evaluate(db, watcher)),
   );
-  // Unchanged parts keep their identity, so their components don't render again.
+  return () => deliveries.forEach((deliver) => deliver());
+};
+
+/** Unchanged parts keep their identity, so their components don't render again. */
+export const showOverview = (overview) => {
   const before = overviewStore.getState();
   overviewStore.setState(
     mapValues(overview, (value, key) =>
       isEqual(value, before?.[key]) ? before[key] : value,
     ),
   );
-  deliveries.forEach((deliver) => deliver());
 };

@@ -3,7 +3,7 @@ import { toIso } from "../../utils/dates";
 import { countActive } from "../queries/items";
 import { readUndos } from "../queries/undos";
 
-/** Records what the passing of time has changed, so that a clock set back can't reverse it. */
+/** Records what time has changed, so that a clock set back can't reverse it. Each write stands alone. */
 export const settle = async (db, context) => {
   const now = toIso(context.now);
   const [undos, activeCount] = await Promise.all([

@@ -1,4 +1,5 @@
 import memoize from "lodash/memoize";
+import once from "lodash/once";
 import { categoryKey } from "../../rules/categories";
 import { coarseSpan } from "../../rules/item";
 import { localDay, MINUTE_MS } from "../../utils/dates";
@@ -53,10 +54,34 @@ export const waitLength = (minutes) => span(minutes * MINUTE_MS);
 export const timeLeft = ({ dueAt }, now) =>
   t("common.left", { span: span(Date.parse(dueAt) - now) });
 
+/** A date's words are in the app's language. Its order, clock and digits follow the region. */
+const dateStyle = once(() => {
+  const own = (options) => new Intl.DateTimeFormat(deviceLocale(), options);
+  if (deviceLocale().split("-")[0] === t("common.dates.language"))
+    return { locale: deviceLocale() };
+  const { hourCycle, numberingSystem } = own({
+    hour: "numeric",
+  }).resolvedOptions();
+  const isDayFirst = /31.*12/.test(
+    own({
+      day: "numeric",
+      month: "numeric",
+      calendar: "gregory",
+      numberingSystem: "latn",
+      timeZone: "UTC",
+    }).format(Date.UTC(2000, 11, 31)),
+  );
+  return {
+    locale: t(isDayFirst ? "common.dates.dayFirst" : "common.dates.monthFirst"),
+    options: { hourCycle, numberingSystem },
+  };
+});
+
 // Formatters work in UTC on the local date and time, so a cached one stays right after travel.
 const dateFormatter = memoize(
   (parts) =>
-    new Intl.DateTimeFormat(deviceLocale(), {
+    new Intl.DateTimeFormat(dateStyle().locale, {
+      ...dateStyle().options,
       ...parts,
       calendar: "gregory",
       timeZone: "UTC",
@@ -93,3 +118,12 @@ export const dayAndTime = (instant) => {
     minute: "2-digit",
   }).format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
 };
+
+/** "Saturday", from "2027-01-09". */
+export const weekdayName = (day) => formatDay(day, { weekday: "long" });
+
+/** A minute of the day, as "11:20 PM" or "23:20". */
+export const timeOfDay = (minute) =>
+  dateFormatter({ hour: "numeric", minute: "2-digit" }).format(
+    minute * MINUTE_MS,
+  );

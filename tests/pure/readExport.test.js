@@ -2,7 +2,7 @@ import fc from "fast-check";
 import set from "lodash/set";
 import { readExport } from "../../rules/export/readExport";
 import Refusal from "../../rules/Refusal";
-import { localDay } from "../../utils/dates";
+import { localDay, localMinute } from "../../utils/dates";
 import { plainExport } from "../support/exportFile";
 
 const readContent = (content) => {
@@ -24,6 +24,14 @@ test("fields beyond the data model's are worked out when the file has none", asy
       firstScore: 50,
       firstScoredOn: localDay(given.stashedAt),
       regretOn: null,
+      stashedMinute: localMinute(given.stashedAt),
+      decidedEarly: false,
+      sleepOffered: false,
+      priceUnseen: false,
+      linkedToId: null,
+      boughtLaterAt: null,
+      firstAnswers: null,
+      noteWrittenAt: null,
     },
   ]);
   expect(budgets).toEqual([
@@ -68,7 +76,7 @@ test.each([
   ["JSON's null", "null", /isn't a Cooldown export/],
   ["a photo", [0xff, 0xd8, 0xff, 0xe0], /isn't a Cooldown export/],
   ["Latin-1", Buffer.from(TEXT.replace("💡", ""), "latin1"), /UTF-8/],
-  ["from a newer version", '{"format":2}', /newer version/],
+  ["from a newer version", '{"format":3}', /newer version/],
 ])("a file that is %s is refused with its cause", async (_, content, cause) => {
   await expect(readContent(content)).rejects.toThrow(cause);
 });

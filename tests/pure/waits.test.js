@@ -101,3 +101,13 @@ test("a name that looks like a placeholder stays as typed", () => {
     t("notifications.dueBody", { name: "%{price} $& {{x}}", price: "$5" }),
   ).toBe("%{price} $& {{x}}, $5. The wait is over.");
 });
+
+test.each([
+  [400, null],
+  [5000, 7],
+  [40_000, 14],
+])("the hint for ¥%d is %j days", (priceMinor, days) => {
+  expect(
+    suggestLongerWait({ priceMinor, currency: "JPY", cooldownMinutes: 4320 }),
+  ).toBe(days);
+});

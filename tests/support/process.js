@@ -5,6 +5,8 @@ import { drain } from "./time";
 export const endProcess = async () => {
   await drain();
   await closeDatabase();
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   globalThis.appModules.forEach((run) => run());
 };

@@ -1,6 +1,8 @@
 // Writes items straight into a database (a better-sqlite3 handle), for tests and benchmarks.
 const { randomUUID } = require("node:crypto");
 const deburr = require("lodash/deburr");
+const isPlainObject = require("lodash/isPlainObject");
+const mapValues = require("lodash/mapValues");
 const moment = require("moment");
 
 const DAY = 86_400_000;
@@ -37,7 +39,7 @@ const ANSWERS = {
 
 /**
  * Fills in what a brief item leaves out. Times are in milliseconds, `category` is a name,
- * `days` is the wait, and `score` is a key of ANSWERS.
+ * `days` is the wait, and `score` is a key of ANSWERS unless `answers` is given.
  */
 const toRow = (brief, { now, categoryIds, listId }) => {
   const {
@@ -65,21 +67,30 @@ const toRow = (brief, { now, categoryIds, listId }) => {
     reflectionQuestion: "What will you stop wearing if you buy this?",
     ...given,
     title,
-    searchText: deburr(title).toLowerCase(),
+    searchText: deburr(title).replace(/[-']/g, "").toLowerCase(),
     state,
     cooldownMinutes: Math.round(days * 1440),
     stashedAt: iso(stashedAt),
     stashedOn: day(stashedAt),
+    stashedMinute:
+      given.stashedMinute ??
+      moment(stashedAt).hour() * 60 + moment(stashedAt).minute(),
     dueAt: iso(stashedAt + Math.round(days * 1440) * 60_000),
     decidedAt: iso(decidedAt),
     decidedOn: day(decidedAt),
-    answers: score && JSON.stringify(ANSWERS[score]),
+    answers: given.answers ?? (score && ANSWERS[score]),
     worthItScore: score,
     firstScore: given.firstScore ?? score,
-    firstScoredOn: score && day(stashedAt),
+    firstScoredOn:
+      given.firstScoredOn ?? (score === null ? null : day(stashedAt)),
     regretAskedAt: iso(answeredAt),
     regretOn: day(answeredAt),
   };
+};
+
+const toColumn = (value) => {
+  if (typeof value === "boolean") return Number(value);
+  return isPlainObject(value) ? JSON.stringify(value) : value;
 };
 
 const insertRow = (db, table, row) =>
@@ -87,7 +98,7 @@ const insertRow = (db, table, row) =>
     .prepare(
       `INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.keys(row).map((key) => `@${key}`)})`,
     )
-    .run(row);
+    .run(mapValues(row, toColumn));
 
 const categoryIdsOf = (db) =>
   Object.fromEntries(db.prepare("SELECT name, id FROM categories").raw().all());

@@ -2,10 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup } from "@testing-library/react-native";
 import { resetFileSystem } from "./doubles/fileSystem";
 import { resetNotifier } from "./doubles/notifier";
-import { resetSqlite } from "./doubles/sqlite";
+import { resetSqlite, sqlite } from "./doubles/sqlite";
 import { resetPro } from "./pro";
 import { endProcess } from "./process";
-import { START } from "./time";
+import { latency, nativeDelay, START } from "./time";
 import { nativeWidget } from "./widget";
 
 jest.mock("expo-crypto", () => ({
@@ -23,6 +23,8 @@ jest.mock("../../services/device/report", () => jest.fn());
 beforeEach(async () => {
   jest.useFakeTimers({ now: START });
   jest.clearAllMocks();
+  Object.assign(latency, { seed: 1, maxMs: 0 });
+  sqlite.pause = nativeDelay;
   resetNotifier();
   nativeWidget.reset();
   await resetPro();

@@ -5,15 +5,22 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-/** `handle` is the open database, `log` lists its statements, and one that matches `failOn` fails. */
-export const sqlite = { directory: null, handle: null, log: [], failOn: null };
+/** `handle` is the open database, `log` lists its statements, and one that matches `failOn` fails. Each waits for `pause`. */
+export const sqlite = {
+  directory: null,
+  handle: null,
+  log: [],
+  failOn: null,
+  pause: () => {},
+};
 
 export const resetSqlite = () => {
   if (sqlite.directory) rmSync(sqlite.directory, { recursive: true });
   Object.assign(sqlite, { directory: null, log: [], failOn: null });
 };
 
-const check = (source) => {
+const check = async (source) => {
+  await sqlite.pause();
   sqlite.log.push(source);
   if (sqlite.failOn?.test(source)) throw new Error("database or disk is full");
 };
@@ -30,7 +37,7 @@ const toArguments = (params, isArray) =>
 
 class NativeStatement {
   async runAsync(_, params, _blobs, isArray) {
-    check(this.statement.source);
+    await check(this.statement.source);
     const values = toArguments(params, isArray);
     if (!this.statement.reader) {
       const { changes, lastInsertRowid } = this.statement.run(...values);
@@ -65,7 +72,7 @@ class NativeDatabase {
   }
 
   async execAsync(source) {
-    check(source);
+    await check(source);
     this.db.exec(source);
   }
 
