@@ -24,7 +24,8 @@ const openPage = (html, address) => {
 };
 
 /**
- * A product page's `{ title, priceMinor, currency, imageUrl }`, each null when unknown.
+ * A product page's `{ title, priceMinor, currency, imageUrl, category }`, each null when unknown, and up to
+ * three `otherPrices` to choose from. A page that is about no single product gives nothing.
  * A price with no known currency is in hundredths.
  */
 export const extractProduct = (html, url) => {
@@ -35,5 +36,7 @@ export const extractProduct = (html, url) => {
     priceMinor: found.priceMinor ?? null,
     currency: found.currency ?? null,
     imageUrl: found.imageUrl ?? null,
+    category: found.category ?? null,
+    otherPrices: found.otherPrices ?? [],
   };
 };

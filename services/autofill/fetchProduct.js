@@ -36,10 +36,11 @@ const readLink = async (link, signal, forwards = 0) => {
   const page = await fetchPage(link, signal);
   const product = extractProduct(page.html, page.url);
   const next = product.priceMinor === null && forwardOf(page);
-  if (!next) return Object.values(product).some(Boolean) ? product : null;
+  if (!next)
+    return Object.values(product).flat().some(Boolean) ? product : null;
   return forwards < MAX_FORWARDS ? readLink(next, signal, forwards + 1) : null;
 };
 
-/** What `extractProduct` finds at a link. Null when nothing could be read, for whatever reason. */
+/** What `extractProduct` finds at a link. Null when it is no product's, or could not be read. */
 export const fetchProduct = (link, cancel) =>
   withTimeLimit((signal) => readLink(link, signal), cancel).catch(() => null);

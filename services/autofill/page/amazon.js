@@ -1,7 +1,9 @@
-import { priceOf } from "./choosePrice";
+import { currencyOf } from "../../../utils/currencyMarks";
+import { findPrice } from "../../../utils/priceText";
+import { readCategory } from "./category";
+import { toPrice } from "./declaredPrices";
 import { findElements, textOf } from "./markup";
 import { firstPhoto } from "./photo";
-import { findPrice } from "../../../utils/priceText";
 
 // Amazon publishes no product metadata. These are its price boxes on desktop
 // and phone pages, from today's layout back to older ones, then books and music.
@@ -32,8 +34,9 @@ const readPrice = (markup) => {
 export const isAmazon = (url) =>
   /(^|\.)amazon\.(com?\.)?[a-z]{2,3}$/.test(url?.hostname);
 
-/** An Amazon page's `{ title, priceMinor, currency, imageUrl }`, or null when it is not about one product. */
-export const readAmazon = ({ markup, base, getClues }) => {
+/** An Amazon page's product, or null when it is not about one product. */
+export const readAmazon = (page) => {
+  const { markup, base, getClues } = page;
   const heading =
     byId(markup, "productTitle|ebooksProductTitle") ??
     byId(markup, "title|dmusicProductTitle_feature_div");
@@ -43,6 +46,7 @@ export const readAmazon = ({ markup, base, getClues }) => {
     "landingImage|imgBlkFront|ebooksImgBlkFront|main-image",
   );
   const { src, ...sizes } = photo?.attributes ?? {};
+  const title = textOf(heading);
   const figure = readPrice(markup);
   const addresses = [
     sizes["data-old-hires"],
@@ -51,8 +55,9 @@ export const readAmazon = ({ markup, base, getClues }) => {
     src,
   ];
   return {
-    ...(figure && priceOf(figure, getClues)),
-    title: textOf(heading),
+    ...(figure && toPrice(figure, currencyOf(figure.mark, getClues))),
+    title,
+    category: readCategory(page, { title }),
     imageUrl: firstPhoto(addresses, base),
   };
 };

@@ -1,91 +1,114 @@
-import { minorPerMajor } from "../../../utils/money";
+import uniqWith from "lodash/uniqWith";
 import { currencyOf } from "../../../utils/currencyMarks";
-import { findPrice, toMinor } from "../../../utils/priceText";
-import { toCurrency } from "./currency";
+import { readDeclaredPrices, statedCurrency, toPrice } from "./declaredPrices";
+import { NEAR } from "./priceTag";
+import { mentionsTax } from "./shownPrices";
 
-// Standard rates of VAT and GST, in percent.
+// A price is filled when the page's sources agree, or when the page explains why
+// they don't. Otherwise the candidates are given for the user to choose from.
+
+const MAX_OTHERS = 3;
+// Standard and reduced rates of VAT and GST, in percent.
 const TAX_RATES = [
-  7.7, 8.1, 10, 15, 16, 17, 18, 19, 20, 21, 22, 23, 24, 25, 27,
+  5, 5.5, 6, 7, 7.7, 8, 8.1, 9, 10, 12, 15, 16, 17, 18, 19, 20, 21, 22, 23, 24,
+  25, 25.5, 27,
 ];
+const PICKS_VARIANT =
+  /[?&](variant\w*|variation\w*|attribute_\w+|sku\w*|size|colou?r)=/i;
 
-const isTaxed = (gross, net) =>
-  TAX_RATES.some((rate) => Math.abs(net * (1 + rate / 100) - gross) <= 1);
+const same = (a, b) =>
+  a.priceMinor === b.priceMinor && a.currency === b.currency;
+const among = (prices) => (price) => prices.some((other) => same(price, other));
 
-export const priceOf = (figure, getClues, stated) => {
-  const currency = stated ?? currencyOf(figure.mark, getClues);
-  const priceMinor = toMinor(figure, currency);
-  return priceMinor ? { priceMinor, currency } : undefined;
-};
+const answer = (price, candidates) => ({
+  priceMinor: price?.priceMinor,
+  currency: price?.currency,
+  otherPrices: uniqWith(candidates, same)
+    .filter((other) => !price || !same(other, price))
+    .slice(0, MAX_OTHERS)
+    .map(({ priceMinor, currency }) => ({ priceMinor, currency })),
+});
 
-const figureOf = (amount) => {
-  if (typeof amount === "string") return findPrice(amount);
-  if (typeof amount !== "number" || !(amount > 0 && amount < 1e12))
-    return undefined;
-  const [whole, fraction] = amount.toFixed(4).split(".");
-  return { whole, fraction };
-};
-
-/** Whether an offer is for the variant that the link's parameters pick. */
-const isLinked = (offer, url) =>
-  url?.search &&
-  offer.url?.includes("?") &&
-  offer.url
-    .split("?")[1]
-    .split("&")
-    .every((pair) => url.search.slice(1).split("&").includes(pair));
-
-/** The first declared price, unless what the page shows explains why it is not the one to pay. */
-const reconcile = (declared, shown, best) => {
-  const [{ price, figure }] = declared;
-  const { priceMinor, currency } = price;
-  const sightings = shown.filter(
-    (entry) => toMinor(entry.figure, currency) === priceMinor,
+/** Whether the page says why it shows `tag` where its metadata has `claim`. */
+const explains = ({ url, area, declared, shown }, claim, tag) => {
+  if (claim.currency !== tag.currency) return false;
+  const [claimed, paid] = [claim.priceMinor, tag.priceMinor];
+  const superseded = shown.some(
+    (price) =>
+      same(price, claim) &&
+      price.former &&
+      Math.abs(price.index - tag.index) <= NEAR,
   );
-  if (sightings.some(({ former, hidden }) => !former && !hidden)) return price;
-
-  const seen = toMinor(best.figure, currency);
-  const sameMoney = currencyOf(best.figure.mark, () => [currency]) === currency;
-  const alsoDeclared = declared.some(
-    (entry) => entry.price.priceMinor === seen,
-  );
-  const superseded = sightings.some(
-    ({ former, index }) => former && Math.abs(index - best.index) <= 6,
-  );
-  // Templates also print cents as whole units, and "19.990" for 19.99.
+  const taxed =
+    TAX_RATES.some(
+      (rate) => Math.abs(claimed * (1 + rate / 100) - paid) <= 1,
+    ) && mentionsTax(area, tag);
+  // Templates print cents as whole units, and "1.299" for 1,299.
   const misprinted =
-    !figure.fraction &&
-    [minorPerMajor(currency), 1000].includes(priceMinor / seen);
-  const explained =
-    alsoDeclared || superseded || misprinted || isTaxed(seen, priceMinor);
-  return seen && sameMoney && explained
-    ? { priceMinor: seen, currency }
-    : price;
+    claimed === paid * 100 || claimed === Math.round(paid / 1000);
+  const otherVariant =
+    among(declared)(tag) ||
+    (paid > claimed && paid <= claim.upTo) ||
+    PICKS_VARIANT.test(url?.search);
+  return superseded || taxed || misprinted || (otherVariant && !claim.linked);
 };
 
-/** Settles on one price from those that a page declares in metadata and those that it shows. */
-export const choosePrice = ({ url, getClues }, offers, shown) => {
-  const best = shown.find(({ sure }) => sure);
-  const stated = offers
-    .map(({ currency }) => toCurrency(currency))
-    .find(Boolean);
-  const declared = offers.flatMap((offer) => {
-    const figure = figureOf(offer.amount);
-    const mark = figure?.mark ?? best?.figure.mark;
-    const price =
-      figure &&
-      priceOf(
-        { ...figure, mark },
-        getClues,
-        toCurrency(offer.currency) ?? stated,
-      );
-    return price ? [{ price, figure, linked: isLinked(offer, url) }] : [];
-  });
-  if (!declared.length) {
-    return best && priceOf(best.figure, stated ? () => [stated] : getClues);
-  }
-  const linked = declared.find((entry) => entry.linked);
-  return (
-    linked?.price ??
-    (best ? reconcile(declared, shown, best) : declared[0].price)
+/** The first price of each source. One that the first source also lists is a variant's, and no disagreement. */
+const claimsOf = (sources) => {
+  const linked = sources.flat().find((price) => price.linked);
+  if (linked || !sources.length) return linked ? [linked] : [];
+  const [first, ...others] = sources;
+  const differing = others.filter((prices) => !prices.some(among(first)));
+  return uniqWith(
+    [first, ...differing].map(([price]) => price),
+    same,
   );
+};
+
+/**
+ * Settles on `{ priceMinor, currency, otherPrices }` from the offers in each source of metadata and
+ * what the page shows around its heading. With `onScreen`, a shown price needs no explanation.
+ */
+export const choosePrice = (page, offers, area) => {
+  const sources = readDeclaredPrices(
+    page,
+    offers,
+    area.standing[0]?.figure.mark,
+  );
+  const declared = sources.flat();
+  const own = declared[0]?.currency ?? statedCurrency(offers);
+  const priced = (entries) =>
+    entries.flatMap((entry) => {
+      const currency = currencyOf(
+        entry.figure.mark,
+        own ? () => [own] : page.getClues,
+      );
+      const price = toPrice(entry.figure, currency);
+      const former = entry.struck || area.outranked.includes(entry);
+      return price ? [{ ...entry, ...price, former }] : [];
+    });
+  const [shown, tags] = [priced(area.shown), priced(area.standing)];
+  const untaxed = priced(area.outranked.filter((entry) => entry.untaxed));
+  const claims = claimsOf(sources);
+  const candidates = [...claims, ...tags, ...untaxed];
+  const only = (prices) => (prices.length === 1 ? prices[0] : undefined);
+
+  const agreed =
+    claims.find(among(tags)) ??
+    ((page.onScreen || !claims.length) && only(tags));
+  if (agreed) return answer(agreed, [...tags, ...untaxed]);
+  const visible = tags.filter(({ hidden }) => !hidden);
+  const facts = { url: page.url, area, declared, shown };
+  const seen = claims.find(
+    among(shown.filter(({ former, hidden }) => !former && !hidden)),
+  );
+  if (seen) return answer(seen, candidates);
+  const explained = tags.find((tag) =>
+    claims.some((claim) => explains(facts, claim, tag)),
+  );
+  if (explained) return answer(explained, [...tags, ...untaxed]);
+  // The page was drawn for its first variant, and the link picks another.
+  const unopposed =
+    !visible.length || (claims[0]?.linked && visible.some(among(declared)));
+  return answer(unopposed ? only(claims) : undefined, candidates);
 };

@@ -29,6 +29,7 @@ const termsOf = (offer) =>
     .filter((terms) => !NOT_THE_PRICE.test(firstText(terms.priceType)))
     .map((terms) => ({
       amount: list(terms.price || terms.Price || terms.lowPrice)[0],
+      highest: list(terms.highPrice)[0],
       currency: firstText(terms.priceCurrency ?? offer.priceCurrency),
       url: firstText(offer.url),
     }));
@@ -44,20 +45,38 @@ const imagesOf = (node) =>
     firstText(image.contentUrl ?? image.url ?? image),
   );
 
-/** The products that a page's JSON-LD describes, as `{ name, offers, images }`. */
-export const readJsonLd = (scripts) =>
-  scripts
+const nameOf = (node) =>
+  firstText(node.name ?? node.Name ?? node.item?.name ?? node);
+
+const toProduct = (node) => {
+  const versions = [node, ...list(node.hasVariant)];
+  return {
+    name: firstText(node.name ?? node.Name),
+    offers: versions.flatMap(offersOf),
+    images: versions.flatMap(imagesOf),
+    categories: list(node.category).map(nameOf).filter(Boolean),
+  };
+};
+
+/**
+ * What a page's JSON-LD describes: its `products` as `{ name, offers, images, categories }`,
+ * the names in its breadcrumb `trail`, and the `types` of all that it holds.
+ */
+export const readJsonLd = (scripts) => {
+  const nodes = scripts
     .filter((script) => /^[^>]{0,300}ld(\+|&#x2B;|&#43;)json/i.test(script))
     .slice(0, MAX_ENTRIES)
     .map((script) => script.slice(script.indexOf(">") + 1, MAX_JSON_LENGTH))
-    .flatMap((json) => subjects(readLooseJson(json)))
-    .filter((node) => PRODUCT.test(typeOf(node)))
-    .slice(0, MAX_ENTRIES)
-    .map((node) => {
-      const versions = [node, ...list(node.hasVariant)];
-      return {
-        name: firstText(node.name ?? node.Name),
-        offers: versions.flatMap(offersOf),
-        images: versions.flatMap(imagesOf),
-      };
-    });
+    .flatMap((json) => subjects(readLooseJson(json)));
+  const [trail] = nodes
+    .map((node) => (node.breadcrumb?.itemListElement ? node.breadcrumb : node))
+    .filter((node) => /BreadcrumbList/.test(typeOf(node)));
+  return {
+    products: nodes
+      .filter((node) => PRODUCT.test(typeOf(node)))
+      .slice(0, MAX_ENTRIES)
+      .map(toProduct),
+    trail: list(trail?.itemListElement).map(nameOf).filter(Boolean),
+    types: nodes.map(typeOf).join(),
+  };
+};

@@ -39,15 +39,19 @@ const hintsOf = (attributes) =>
     .map((name) => attributes[name].slice(0, 200))
     .join(" ");
 
+const INLINE =
+  /^(a|b|bdi|big|del|em|font|i|ins|label|mark|s|small|span|strike|strong|su[bp]|u)$/;
+
 /**
  * Tokenises a stretch of markup into flat lists, so that no nesting can overflow the stack.
- * An element holds the runs of text from its `first` up to its `last`.
+ * An element holds the runs of text from its `first` up to its `last`. Runs on one `line` have only inline tags between them.
  */
 export const readStretch = (markup, from, length, { single } = {}) => {
   const elements = [];
   const runs = [];
   let open = null;
   let run = null;
+  let line = 0;
   const parser = new Parser({
     onopentag(name, attributes) {
       open = {
@@ -60,15 +64,17 @@ export const readStretch = (markup, from, length, { single } = {}) => {
         runs,
       };
       elements.push(open);
+      if (!INLINE.test(name)) line += 1;
       run = null;
     },
     ontext(text) {
       if (run) run.text += text;
-      else runs.push((run = { text, element: open }));
+      else runs.push((run = { text, element: open, line }));
     },
     onclosetag() {
       if (!open) return;
       open.last = runs.length;
+      if (!INLINE.test(open.name)) line += 1;
       open = open.parent;
       run = null;
       if (single && !open) parser.pause();
@@ -95,6 +101,19 @@ export const findElements = (markup, pattern, limit) =>
       1,
     ),
   );
+
+/** Whether an element is another, or has it inside. */
+export const holds = (outer, inner) => {
+  let up = inner;
+  while (up && up !== outer) up = up.parent;
+  return Boolean(up);
+};
+
+/** Equal for elements that one template has stamped out. */
+export const pathOf = (element) =>
+  [element, element?.parent, element?.parent?.parent]
+    .map((step) => `${step?.name}.${step?.attributes.class}`)
+    .join();
 
 export const tidy = (text) => text.replace(/\s+/g, " ").trim();
 

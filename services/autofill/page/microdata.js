@@ -32,11 +32,12 @@ const readProduct = (markup) => {
       currency,
     })),
     images: property(markup, "image", 3).map(valueOf),
+    categories: property(markup, "category", 1).map(valueOf),
   };
 };
 
 /**
- * The products near the heading in microdata or RDFa, as `{ names, offers, images }`. Each is taken to
+ * The products near the heading in microdata or RDFa, as `{ names, offers, images, categories }`. Each is taken to
  * run up to the next, as finding its true end would mean tokenising most of the page.
  */
 export const readMicrodata = (markup, anchor) => {

@@ -1,4 +1,5 @@
 import { anyOf, isHidden } from "./markup";
+import * as words from "./wording";
 
 // What the markup and the words around a figure say about it.
 
@@ -6,13 +7,13 @@ const PRICE =
   /pric|preis|prix|pre[cç]i?o|prezzo|prijs|pris|cena|fiyat|amount|money|cost/i;
 const CURRENT =
   /sale|special|final|current|now|new|actual|offer|our|main|promo|reduced|big|primary/i;
-const FORMER = anyOf(
+const STRUCK = anyOf(
   /line-?through|strike|crossed|compare(?!.*(wrap|contain))/,
   /(^|[^a-z])(old|was|rrp|msrp|mrp|uvp|previous|former)([^a-z]|$)/,
   /(old|was|list|orig(inal)?|retail|market|prev|before)[-_]*price/,
   /price[-_]*(old|was|list|orig|standard|before)/,
-  /(\b|_)(ex|excl\w{0,6}|without|no)[-_]*(vat|tax)/,
 );
+const UNTAXED = /(\b|_)(ex|excl\w{0,6}|without|no)[-_]*(vat|tax)/i;
 const ELSEWHERE = anyOf(
   /related|recommend|similar|up-?sell|cross-?sell|also-?(like|bought)|recently|accessor|carousel/,
   /mini-?(cart|basket)|breadcrumb|product[-_]*(card|tile)/,
@@ -20,24 +21,6 @@ const ELSEWHERE = anyOf(
 const SIDE_AMOUNT = anyOf(
   /shipping|delivery|install?ment|financ|klarna|afterpay|affirm|warranty|coupon/,
   /saving|you-?save|per-?unit|unit-?price/,
-);
-
-const FORMER_LABEL = anyOf(
-  /\b(was|rrp|msrp|mrp|uvp|statt|list price|reg|originally|original price|compare at|antes|avant)\W{0,3}$/,
-  /^de\W{0,3}$/,
-);
-const BEFORE_TAX = anyOf(
-  /^\W{0,3}((ex|excl\w*|without|plus)\.? ?(vat|tax|gst|btw)|HT\b|netto|bez DPH|sin IVA|zzgl\. ?MwSt)/,
-  /^ *\+ ?(IVA|VAT)/,
-);
-const SIDE_LABEL = anyOf(
-  /\b(save|savings?|over|above|under|spend|payments? of|up to|extra|sparen|ahorr\w+|risparmi\w*)\W{0,3}$/,
-  /^\W*(shipping|delivery|versand|livraison|env[ií]o|frete)\W{0,3}$/,
-  /(\d ?x( de)?|[+−]|^ ?-) ?$/,
-);
-const SIDE_NOTE = anyOf(
-  /^ *(off\b|shipping|delivery|cash ?back|or more|gift)/,
-  /^ *(\/|per |a |pro |par |al ) ?(mo|mes|mies|week|kg|l\b|100|oz|count)/,
 );
 
 const traitsOf = (element, outer) => {
@@ -50,10 +33,12 @@ const traitsOf = (element, outer) => {
     priced: priced ? 3 : Math.max(0, outer.priced - 1),
     current: outer.current || (priced && CURRENT.test(hints)),
     hidden: outer.hidden || isHidden(element),
-    former:
-      outer.former ||
+    struck:
+      outer.struck ||
       /^(s|del|strike)$/.test(name) ||
-      (small && FORMER.test(`${hints} ${attributes.style ?? ""}`)),
+      (small &&
+        STRUCK.test(`${hints} ${attributes.style?.slice(0, 200) ?? ""}`)),
+    untaxed: outer.untaxed || (small && UNTAXED.test(hints)),
     unrelated:
       outer.unrelated ||
       /^(nav|footer|select)$/.test(name) ||
@@ -63,7 +48,7 @@ const traitsOf = (element, outer) => {
   };
 };
 
-/** Gives a function from an element to its `{ priced, current, hidden, former, unrelated }`. */
+/** Gives a function from an element to its `{ priced, current, hidden, struck, untaxed, unrelated }`. */
 export const elementJudge = (heading) => {
   const known = new Map([[null, { priced: 0 }]]);
   // Whatever holds the heading holds the product, whatever it is called.
@@ -77,8 +62,40 @@ export const elementJudge = (heading) => {
   };
 };
 
-/** `former` is a price struck out or before tax, and `unrelated` a saving, fee or instalment. */
-export const judgeWords = (before, after) => ({
-  former: FORMER_LABEL.test(before) || BEFORE_TAX.test(after),
-  unrelated: SIDE_LABEL.test(before) || SIDE_NOTE.test(after),
-});
+const SUM = /(\d ?[x×]( de)?|[+−]|^ ?[-–]|\b(over|above|under)) ?$/;
+const SIDE_NOTE =
+  /^ *(off\b|shipping|delivery|cash ?back|or more|gift|[x×] ?\d)/;
+
+// Two characters of Chinese or Japanese say about as much as a word.
+const countWords = (text) =>
+  text.match(
+    /[\u3040-\u9fff]{2}|[^\s\d!-@[-`\u3040-\u9fff]{2}[^\s\u3040-\u9fff]*|\b[a-z] /g,
+  )?.length ?? 0;
+
+/**
+ * What words say of a figure. `label` and `note` are the texts next to it, and `before` and
+ * `after` the rest of its own sentence. A figure in the middle of a sentence is not a price tag.
+ */
+export const judgeWords = ({ label, note, before, after }, { priced }) => {
+  const inProse =
+    !PRICE.test(before) &&
+    !before.endsWith(":") &&
+    (countWords(before) > 3 ||
+      (!priced && before && countWords(`${before} ${after}`) > 3));
+  const lastWords = label.split(" ").slice(-4).join(" ");
+  return {
+    usual: words.USUAL.test(lastWords),
+    current: words.CURRENT.test(lastWords),
+    untaxed:
+      words.UNTAXED.test(note.slice(0, 24)) || words.UNTAXED.test(before),
+    unrelated:
+      inProse ||
+      SUM.test(label) ||
+      SIDE_NOTE.test(note) ||
+      (words.ASIDE.test(lastWords) && !/\d/.test(lastWords)) ||
+      words.PER_MEASURE.test(note) ||
+      words.MEASURE_LABEL.test(label) ||
+      words.INSTALMENT.test(before) ||
+      words.DELIVERY.test(priced ? before : `${before} ${after}`),
+  };
+};

@@ -1,13 +1,14 @@
 import maxBy from "lodash/maxBy";
+import { readCategory } from "./category";
 import { choosePrice } from "./choosePrice";
 import { readJsonLd } from "./jsonLd";
 import { findElements, textOf } from "./markup";
 import { readMicrodata } from "./microdata";
 import { findHeading, likeness, shareIn, shopNameRemover } from "./names";
 import { choosePhoto } from "./photo";
-import { isRefusal } from "./refusal";
+import { readProductArea } from "./productArea";
+import { showsOneProduct } from "./productSigns";
 import { readScriptOffers } from "./scriptState";
-import { readShownPrices } from "./shownPrices";
 
 const PRICE_TAGS = [
   "product:sale_price",
@@ -20,7 +21,7 @@ const metaOffers = (meta) =>
   PRICE_TAGS.map((name) => ({
     amount: meta.get(`${name}:amount`) ?? meta.get(name),
     currency: meta.get(`${name}:currency`),
-  }));
+  })).filter(({ amount, currency }) => amount || currency);
 
 /** Those that the page is about: among several products, the one that has the page's name. */
 const ownProducts = (found, labels) => {
@@ -45,7 +46,8 @@ const readClaims = (page) => {
   const titles = [meta.get("og:title"), meta.get("twitter:title"), tabTitle]
     .map(withoutShop)
     .filter(Boolean);
-  const linked = readJsonLd(scripts).map((product) => ({
+  const { products: described, trail, types } = readJsonLd(scripts);
+  const linked = described.map((product) => ({
     ...product,
     name: withoutShop(product.name),
   }));
@@ -66,23 +68,20 @@ const readClaims = (page) => {
         ) ?? "",
     }),
   );
-  const products = [linked, marked].flatMap((found) =>
-    ownProducts(found, labels),
-  );
-  return { tabTitle, titles, linkedName, heading, products };
-};
-
-const readPrice = (page, { heading, products }) => {
+  const sources = [linked, marked].map((found) => ownProducts(found, labels));
   const offers = [
-    ...products.flatMap((product) => product.offers),
-    ...metaOffers(page.meta),
+    ...sources.map((products) => products.flatMap((product) => product.offers)),
+    metaOffers(meta),
   ];
-  let shown = [];
-  for (const anchor of heading.places.slice(0, 3)) {
-    if (!shown.some(({ sure }) => sure))
-      shown = readShownPrices(page.markup, anchor);
-  }
-  return choosePrice(page, offers, shown);
+  return {
+    titles,
+    linkedName,
+    heading,
+    products: sources.flat(),
+    offers,
+    trail,
+    types,
+  };
 };
 
 const chooseTitle = ({ titles, linkedName, heading, products }, priced) => {
@@ -103,28 +102,42 @@ const chooseTitle = ({ titles, linkedName, heading, products }, priced) => {
   ].find(Boolean);
 };
 
-/** Any shop's page as `{ title, priceMinor, currency, imageUrl }`, or null if it turns the reader away. */
+/** Any shop's product, or null if the page shows no sign of being about one. */
 export const readShop = (page) => {
   const claims = readClaims(page);
-  const { tabTitle, heading, products } = claims;
-  const price = readPrice(page, claims);
+  const { heading, products, offers, trail } = claims;
+  const area = readProductArea(page.markup, heading.places);
+  const price = choosePrice(page, offers, area);
+  const priced = Boolean(price.priceMinor) || price.otherPrices.length > 0;
+  const title = chooseTitle(claims, priced) ?? "";
   const declared =
-    products.length > 0 || /product(?!\.group)/.test(page.meta.get("og:type"));
-  const offered = declared || (price && heading.confirmed);
-  if (!offered && isRefusal(page, [tabTitle, heading.text])) return null;
+    products.length > 0 ||
+    offers.flat().some(({ amount }) => amount) ||
+    /product(?!\.group)/i.test(page.meta.get("og:type"));
 
-  const title = chooseTitle(claims, price);
   // A name of a word or two may be a brand's or a category's, whose state lists many prices.
   const specific = title && (declared || title.split(" ").length > 2);
+  const scripted =
+    specific && !priced ? readScriptOffers(page.scripts, title) : [];
+  if (
+    !declared &&
+    !scripted.length &&
+    !showsOneProduct(page, { ...claims, title }, area)
+  )
+    return null;
+
   return {
-    ...(price ??
-      (specific &&
-        choosePrice(page, readScriptOffers(page.scripts, title), []))),
+    ...(scripted.length ? choosePrice(page, [scripted], area) : price),
     title,
     imageUrl: choosePhoto(page, {
       products,
       anchor: heading.places[0] ?? 0,
-      title: title ?? "",
+      title,
+    }),
+    category: readCategory(page, {
+      title,
+      trail,
+      declared: products.flatMap(({ categories }) => categories),
     }),
   };
 };

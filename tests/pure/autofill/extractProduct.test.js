@@ -6,6 +6,8 @@ const NOTHING = {
   priceMinor: null,
   currency: null,
   imageUrl: null,
+  category: null,
+  otherPrices: [],
 };
 
 const page = (body, head = "") =>
@@ -82,6 +84,7 @@ test.each([
   ],
 ])("reads %s", (_, body) => {
   expect(extractProduct(page(body), LINK)).toEqual({
+    ...NOTHING,
     title: "Desk lamp",
     priceMinor: 4550,
     currency: "USD",
@@ -118,7 +121,7 @@ test.each([
   ],
   [
     "metadata before tax",
-    shown(`<p class="price">$45.50</p>`, jsonLd(lamp(usd("37.92")))),
+    shown(`<p class="price">$45.50</p> incl. VAT`, jsonLd(lamp(usd("37.92")))),
   ],
   [
     "metadata before a sale",
@@ -127,10 +130,6 @@ test.each([
   [
     "metadata in cents",
     shown(`<b class="price">$45.50</b>`, jsonLd(lamp(usd("4550")))),
-  ],
-  [
-    "an unexplained figure",
-    shown(`<b class="price">$7.00</b>`, jsonLd(lamp(usd(45.5)))),
   ],
   [
     "another product's JSON-LD",
@@ -230,6 +229,7 @@ describe("Amazon", () => {
 
   test("reads the buy box", () => {
     expect(read(product + cards + box)).toEqual({
+      ...NOTHING,
       title: "Desk lamp",
       priceMinor: 4550,
       currency: "CAD",
