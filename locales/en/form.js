@@ -33,6 +33,7 @@ export default {
     message:
       "The free plan holds %{limit} items at a time. This one is kept as a draft until there is room.",
     decide: "Decide ready items",
+    noRoom: "Your stash is full. Decide or delete an item to make room.",
   },
   duplicate: {
     stashed: {

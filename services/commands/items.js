@@ -1,5 +1,6 @@
 import pick from "lodash/pick";
-import { isActive, withWait } from "../../rules/item";
+import { DRAFT_FIELDS, editableFields } from "../../rules/fields/items";
+import { withWait } from "../../rules/item";
 import { needsNewReflection, pickReflection } from "../../rules/reflection";
 import Refusal from "../../rules/Refusal";
 import { canChooseList, canChooseWait, hasRoom } from "../../rules/tier";
@@ -10,17 +11,11 @@ import { insert, one, remove, update } from "../db/rows";
 import { countActive, readItem } from "../queries/items";
 import command from "./command";
 
-const CORRECTABLE = [
-  "title",
-  "priceMinor",
-  "currency",
-  "categoryId",
-  "reflectionNote",
-];
-const CHOSEN = ["imageUri", "sourceUrl", "listId", "cooldownMinutes"];
-
 const readCategory = (db, id) =>
   one(db, "SELECT * FROM categories WHERE id = ?", [id]);
+
+export const readDraft = (db, id) =>
+  one(db, "SELECT * FROM drafts WHERE id = ?", [id]);
 
 export const requireItem = async (db, id) => {
   const item = await readItem(db, { id });
@@ -40,14 +35,17 @@ const checkTier = async (db, pro, { cooldownMinutes, listId }) => {
   }
 };
 
-/**
- * Stashes `fields`: id, title, priceMinor, currency, imageUri, sourceUrl, categoryId, listId and
- * cooldownMinutes. Gives "stashed", or "draft" when the free limit kept it as one.
- */
-export const stashItem = command(async (db, { now, pro }, fields) => {
+/** Gives "stashed", or "draft" when the free limit kept it as one. */
+const stash = async (db, { now, pro }, entered) => {
   // The form owns the id, so a second tap on Save finds the first one's item.
-  if (await readItem(db, fields)) return "stashed";
-  await checkTier(db, pro, fields);
+  if (await readItem(db, entered)) return "stashed";
+  await checkTier(db, pro, entered);
+  const earlier =
+    entered.linkedToId && (await readItem(db, { id: entered.linkedToId }));
+  const fields = {
+    ...pick(entered, Object.keys(DRAFT_FIELDS)),
+    linkedToId: earlier?.state === "skipped" ? earlier.id : null,
+  };
   await remove(db, "drafts", fields.id);
 
   if (!hasRoom(pro, await countActive(db))) {
@@ -69,16 +67,26 @@ export const stashItem = command(async (db, { now, pro }, fields) => {
   });
   await db.runAsync("UPDATE undos SET savedSince = 1");
   return "stashed";
+};
+
+/** Stashes a new item or a draft from its `DRAFT_FIELDS`. */
+export const stashItem = command(stash);
+
+/** Starts a draft's wait from now, as it stands. */
+export const startDraft = command(async (db, context, id) => {
+  const record = (await readDraft(db, id)) ?? (await requireItem(db, id));
+  if ((await stash(db, context, record)) === "draft")
+    throw new Refusal(t("form.limit.noRoom"));
+  return "stashed";
 });
 
 export const discardDraft = command((db, _, id) => remove(db, "drafts", id));
 
 /** Writes the fields of `wanted` that differ and that the item's state lets change. */
 export const changeItem = async (db, { now, pro }, item, wanted) => {
-  const allowed = isActive(item) ? [...CORRECTABLE, ...CHOSEN] : CORRECTABLE;
   const changes = pick(
     wanted,
-    allowed.filter((field) => wanted[field] !== item[field]),
+    editableFields(item).filter((field) => wanted[field] !== item[field]),
   );
   await checkTier(db, pro, changes);
 
@@ -98,8 +106,17 @@ export const changeItem = async (db, { now, pro }, item, wanted) => {
   await update(db, "items", item.id, withLookups(changes));
 };
 
+/** A price that the user has entered is one that they have seen. */
 export const editItem = command(async (db, context, id, wanted) =>
-  changeItem(db, context, await requireItem(db, id), wanted),
+  changeItem(db, context, await requireItem(db, id), {
+    ...("priceMinor" in wanted && { priceUnseen: false }),
+    ...wanted,
+  }),
+);
+
+/** For when the user has looked at a price that arrived after Save. */
+export const markPriceSeen = command((db, _, id) =>
+  update(db, "items", id, { priceUnseen: false }),
 );
 
 export const deleteItem = command((db, _, id) => remove(db, "items", id));

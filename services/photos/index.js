@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { read } from "../db/connection";
+import { inTurn } from "../db/connection";
 import { all, insert, LIST } from "../db/rows";
 import report from "../device/report";
 import { deleteFile, deleteTemporaryFile, keepFile } from "./files";
@@ -23,14 +23,14 @@ const shrink = async (uri, format) => {
 
 /** Stores a resized copy and gives its file name. Call `releasePhoto` once it is saved or dropped. */
 export const storePhoto = async (uri, mimeType) => {
-  // JPEG would turn the clear ground of a cut-out black.
-  const mayBeClear = /png|webp|gif|avif/i.test(mimeType);
-  const format = mayBeClear ? SaveFormat.PNG : SaveFormat.JPEG;
+  // JPEG would turn the clear ground of a cut-out black, so it is only for what can't have one.
+  const isOpaque = /jpe?g|hei[cf]/i.test(mimeType);
+  const format = isOpaque ? SaveFormat.JPEG : SaveFormat.PNG;
   const small = await shrink(uri, format);
   const name = `${randomUUID()}.${format}`;
   held.add(name);
   // Listed before it exists, so that a crash can't leave a file that nothing knows of.
-  await read((db) => insert(db, "loosePhotos", { name }));
+  await inTurn((db) => insert(db, "loosePhotos", { name }));
   await keepFile(small, name);
   return name;
 };
@@ -48,7 +48,7 @@ export const pickPhoto = async () => {
 
 /** Deletes the files that have lost their last item or draft. */
 export const sweepPhotos = () =>
-  read(async (db) => {
+  inTurn(async (db) => {
     const loose = await all(
       db,
       `SELECT name, EXISTS (SELECT 1 FROM items WHERE imageUri = name)
