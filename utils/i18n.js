@@ -28,3 +28,15 @@ export const tParts = (key, values) => {
     .map((text, index) => ({ text: fill(text, values), bold: index % 2 === 1 }))
     .filter(({ text }) => text);
 };
+
+/** The parts of several whole sentences as one run, leaving out those that have nothing to say. */
+export const joinSentences = (sentences) =>
+  sentences
+    .filter(Boolean)
+    .flatMap((parts, index) =>
+      index === 0
+        ? parts
+        : [{ text: t("common.sentenceSeparator"), bold: false }, ...parts],
+    );
+
+export const plainText = (parts) => parts.map(({ text }) => text).join("");

@@ -18,6 +18,7 @@ export default {
   // Locale tags that give dates in this language, for a device set to another.
   dates: { language: "en", dayFirst: "en-GB", monthFirst: "en-US" },
   factSeparator: " · ",
+  sentenceSeparator: " ",
   listSeparator: ", ",
   noPrice: "No price",
   unpriced: "%{count} with no price",

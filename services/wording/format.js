@@ -127,3 +127,7 @@ export const timeOfDay = (minute) =>
   dateFormatter({ hour: "numeric", minute: "2-digit" }).format(
     minute * MINUTE_MS,
   );
+
+/** An hour of the day, as "10 PM". */
+export const hourName = (hour) =>
+  dateFormatter({ hour: "numeric" }).format(hour * 60 * MINUTE_MS);
