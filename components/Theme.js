@@ -22,8 +22,26 @@ export const GAP = 12;
 export const TOUCH = 48;
 /** Centres content on tablets and wide windows. */
 export const COLUMN = { width: "100%", maxWidth: 640, alignSelf: "center" };
+export const TWO_COLUMNS = { ...COLUMN, maxWidth: 1000 };
+
+// Paper copies its theme for each control, so this holds only what its components here read.
+const paperTheme = (dark, palette) => ({
+  dark,
+  fonts: { labelLarge: {} },
+  colors: {
+    ...palette,
+    primary: palette.green,
+    onSurface: palette.ink,
+    onSecondaryContainer: palette.ink,
+    secondaryContainer: palette.card,
+    surface: palette.card,
+    elevation: Object.fromEntries(
+      [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, "transparent"]),
+    ),
+  },
+});
 
 export const THEMES = {
-  light: { dark: false, colors: lightPalette },
-  dark: { dark: true, colors: darkPalette },
+  light: paperTheme(false, lightPalette),
+  dark: paperTheme(true, darkPalette),
 };

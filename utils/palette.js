@@ -1,5 +1,10 @@
 // Colour tokens for the app and the widgets. Every text colour has 4.5:1 on the grounds it is used on.
-const shared = { accent: "#01BF62", onAccent: "#05261A", amberFill: "#F59E0B" };
+const shared = {
+  accent: "#01BF62",
+  onAccent: "#05261A",
+  amberFill: "#F59E0B",
+  onScrim: "#FFFFFF",
+};
 
 export const lightPalette = {
   ...shared,
@@ -10,6 +15,8 @@ export const lightPalette = {
   green: "#00753C",
   greenTint: "#E3F8EC",
   amber: "#92560A",
+  amberTint: "#FEF3DC",
+  scrim: "#585E6A",
   redFill: "#EF4444",
   red: "#C62828",
   track: "#E5E7EB",
@@ -29,6 +36,8 @@ export const darkPalette = {
   green: "#3DDC8C",
   greenTint: "#12402A",
   amber: "#FBBF24",
+  amberTint: "#453413",
+  scrim: "#111111",
   redFill: "#F87171",
   red: "#FCA5A5",
   track: "#4B5154",

@@ -1,6 +1,5 @@
 import { Redirect } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
-import TabBar from "../../components/shell/TabBar";
+import TabNavigator from "../../components/shell/TabNavigator";
 import useFlag from "../../components/store/useFlag";
 
 const TABS = [
@@ -12,16 +11,7 @@ const TABS = [
 
 const TabsLayout = () => {
   if (!useFlag("onboarded")) return <Redirect href="/screens/Onboarding" />;
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar tabs={TABS} {...props} />}
-    >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <TabNavigator tabs={TABS} />;
 };
 
 export default TabsLayout;

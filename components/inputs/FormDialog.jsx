@@ -5,12 +5,13 @@ import { failureMessage } from "../store/notices";
 import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import Note from "../ui/Note";
+import { useUnloadWarning } from "../ui/useBrowserBack";
 import DiscardDialog from "../ui/DiscardDialog";
 
 /**
  * A form in a dialog, which closes once `onSave` or `removal.onPress` succeeds. A toast would be
  * behind it, so a failure shows under the field `failureField`, or else above the buttons.
- * Escape and Android's Back ask before dropping changes. `children` may be a function of the form.
+ * The backdrop, Escape and Back ask before dropping changes. `children` may be a function of the form.
  */
 const FormDialog = ({
   title,
@@ -39,10 +40,26 @@ const FormDialog = ({
     onSubmit: (values, helpers) => finish(onSave(values), helpers),
   });
 
+  useUnloadWarning(form.dirty);
+
   return (
     <FormikProvider value={form}>
       <Dialog
         title={title}
+        actions={
+          <>
+            <Button
+              kind="text"
+              label={t("common.cancel")}
+              onPress={onDismiss}
+            />
+            <Button
+              label={t("common.save")}
+              locked={form.isSubmitting}
+              onPress={form.submitForm}
+            />
+          </>
+        }
         onDismiss={form.dirty ? () => setAsking(true) : onDismiss}
       >
         {typeof children === "function" ? children(form) : children}
@@ -51,19 +68,13 @@ const FormDialog = ({
             {failure}
           </Note>
         )}
-        <Button
-          label={t("common.save")}
-          locked={form.isSubmitting}
-          onPress={form.submitForm}
-        />
         {removal && (
           <Button
             kind="danger"
             label={removal.label}
-            onPress={() => finish(removal.onPress(), form)}
+            onPress={() => finish(removal.onPress(form.values), form)}
           />
         )}
-        <Button kind="text" label={t("common.cancel")} onPress={onDismiss} />
         {isAsking && (
           <DiscardDialog
             onDiscard={onDismiss}

@@ -2,6 +2,7 @@ import { router, Stack } from "expo-router";
 import { useEffect } from "react";
 import { onHandOver } from "../../services/incoming/handOver";
 import useUndoAnnouncements from "./useUndoAnnouncements";
+import ActionMenu from "../ui/ActionMenu";
 import useReminderLinks from "./useReminderLinks";
 
 const AppStack = () => {
@@ -9,15 +10,18 @@ const AppStack = () => {
   useUndoAnnouncements();
   useEffect(() => onHandOver((route) => router.push(route)), []);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      {/* Each share gets its own sheet, so a second one loses nothing typed in the first. */}
-      <Stack.Screen
-        name="share"
-        dangerouslySingular={(_, params) => JSON.stringify(params)}
-        options={{ animation: "slide_from_bottom" }}
-      />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* Each share gets its own sheet, so a second one loses nothing typed in the first. */}
+        <Stack.Screen
+          name="share"
+          dangerouslySingular={(_, params) => JSON.stringify(params)}
+          options={{ animation: "fade" }}
+        />
+      </Stack>
+      <ActionMenu />
+    </>
   );
 };
 

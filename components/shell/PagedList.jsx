@@ -8,10 +8,18 @@ const Gap = () => <View style={styles.gap} />;
 // Otherwise the list scrolls to follow a row when a filter or a change moves it.
 const STAY_PUT = { disabled: true };
 
-/** A list of cards from `usePagedQuery`, for a `fixed` screen. Rows need an `id`. */
-const PagedList = ({ rows, loadMore, header, empty, footer, ...props }) => {
+/** A list of cards from `usePagedQuery`, for a `fixed` screen. Rows need an `id`. `wide` makes room for `Columns`. */
+const PagedList = ({
+  rows,
+  loadMore,
+  header,
+  empty,
+  footer,
+  wide,
+  ...props
+}) => {
   // The list spans a wide window, so that it scrolls from the margins too.
-  const paddingHorizontal = useColumnMargin();
+  const paddingHorizontal = useColumnMargin(wide);
   return (
     <FlashList
       data={rows}

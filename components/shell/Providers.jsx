@@ -1,19 +1,24 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-// PaperProvider would add a second icon font, for components that the app does not use.
-import { ThemeProvider as PaperTheme } from "react-native-paper";
+import { PaperProvider } from "react-native-paper";
 import report from "../../services/device/report";
 import useFlag from "../store/useFlag";
 import { THEMES } from "../Theme";
+import ArrivalGuard from "../ui/ArrivalGuard";
+import { setSystemScheme } from "../ui/platform";
 
 const Providers = ({ children }) => {
   const system = useColorScheme();
-  const theme = THEMES[useFlag("theme")] ?? THEMES[system] ?? THEMES.light;
+  const choice = useFlag("theme");
+  const theme = THEMES[choice] ?? THEMES[system] ?? THEMES.light;
+
+  useEffect(() => {
+    setSystemScheme(THEMES[choice] && choice);
+  }, [choice]);
 
   const navigationTheme = useMemo(() => {
     const base = theme.dark ? DarkTheme : DefaultTheme;
@@ -30,12 +35,12 @@ const Providers = ({ children }) => {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperTheme theme={theme}>
+      <PaperProvider theme={theme}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme.dark ? "light" : "dark"} />
-          <ActionSheetProvider>{children}</ActionSheetProvider>
+          <ArrivalGuard>{children}</ArrivalGuard>
         </ThemeProvider>
-      </PaperTheme>
+      </PaperProvider>
     </GestureHandlerRootView>
   );
 };

@@ -2,11 +2,12 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import clock from "../../services/device/clock";
-import UndoToast from "./UndoToast";
-import useOpenUndos from "./useOpenUndos";
 import { clearNotice, NOTICE_MS, useNotices } from "../store/notices";
 import { COLUMN, GUTTER } from "../Theme";
 import Toast from "../ui/Toast";
+import useArrival from "../ui/useArrival";
+import UndoToast from "./UndoToast";
+import useOpenUndos, { swipeAway } from "./useOpenUndos";
 
 const NoticeToast = ({ message, endsAt }) => {
   const [msLeft] = useState(() => endsAt - clock.now());
@@ -20,17 +21,26 @@ const NoticeToast = ({ message, endsAt }) => {
   );
 };
 
-/** Takes its own room in the layout, so a toast never covers a control. */
+/**
+ * Takes its own room in the layout, so a toast never covers a control. Only the latest Undo shows.
+ * An earlier one keeps its time, and shows again if the latest is used.
+ */
 const Toasts = ({ clearance = 0 }) => {
   const notice = useNotices((state) => state.notice);
   const undos = useOpenUndos();
-  if (!useIsFocused() || (!notice && undos.length === 0)) return null;
+  const undo = undos.at(-1);
+  useArrival(undo?.itemId);
+  if (!useIsFocused() || (!notice && !undo)) return null;
   return (
     <View style={[COLUMN, styles.toasts, { marginBottom: clearance }]}>
       {notice && <NoticeToast key={notice.endsAt} {...notice} />}
-      {undos.map((undo, index) => (
-        <UndoToast key={undo.itemId} undo={undo} row={undos.length - index} />
-      ))}
+      {undo && (
+        <UndoToast
+          key={undo.itemId}
+          undo={undo}
+          onDismiss={() => swipeAway(undos)}
+        />
+      )}
     </View>
   );
 };

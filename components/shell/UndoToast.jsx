@@ -9,13 +9,9 @@ import { GUTTER } from "../Theme";
 import Text from "../ui/Text";
 import Toast from "../ui/Toast";
 import Touchable from "../ui/Touchable";
-import useTapGuard from "../ui/useTapGuard";
-import { swipeAway } from "./useOpenUndos";
 
-/** `row` is its place in the stack of toasts, which changes when another one goes. */
-const UndoToast = ({ undo, row }) => {
+const UndoToast = ({ undo, onDismiss }) => {
   const [msLeft] = useState(() => undoEndsAt(undo) - clock.now());
-  const locked = useTapGuard(row);
   const message = t(`decide.toast.${undo.state}`, { name: undo.title });
   return (
     <Toast
@@ -23,12 +19,11 @@ const UndoToast = ({ undo, row }) => {
       lines={1}
       msLeft={msLeft}
       msTotal={UNDO_MS}
-      onDismiss={() => swipeAway(undo)}
+      onDismiss={onDismiss}
     >
       <Touchable
         label={t("decide.undo")}
         hint={message}
-        disabled={locked}
         onPress={() => attempt(undoDecision(undo.itemId))}
         style={styles.action}
       >

@@ -3,12 +3,12 @@ import useOverview from "../store/useOverview";
 
 export const undoKey = ({ itemId, decidedAt }) => `${itemId} ${decidedAt}`;
 
-export const swipeAway = (undo) =>
+export const swipeAway = (undos) =>
   useNotices.setState(({ swipedUndos }) => ({
-    swipedUndos: [...swipedUndos, undoKey(undo)],
+    swipedUndos: [...swipedUndos, ...undos.map(undoKey)],
   }));
 
-/** The decisions whose Undo toast is showing. */
+/** The decisions that can be undone and were not swiped away, oldest first. */
 const useOpenUndos = () => {
   const swiped = useNotices((state) => state.swipedUndos);
   return useOverview("undos").filter((undo) => !swiped.includes(undoKey(undo)));

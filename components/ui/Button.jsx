@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
-import { GUTTER, RADIUS } from "../Theme";
+import { Button as PaperButton, useTheme } from "react-native-paper";
+import { FONTS, GUTTER, RADIUS, TOUCH } from "../Theme";
 import Icon from "./Icon";
 import { asCaption } from "./platform";
-import Text from "./Text";
+import Text, { TYPE } from "./Text";
 import Touchable from "./Touchable";
+import useFitsPaper from "./useFitsPaper";
 
 const KINDS = {
   primary: { fill: "accent", tone: "onAccent" },
@@ -13,7 +14,7 @@ const KINDS = {
   text: { tone: "green" },
 };
 
-/** `disabled` dims the button. `locked` ignores presses for a moment without changing its look. */
+/** `disabled` dims the button. `locked` ignores presses while it is busy, without changing its look. */
 const Button = ({
   kind = "primary",
   label,
@@ -21,27 +22,49 @@ const Button = ({
   icon,
   disabled,
   locked,
+  onPress,
   style,
   ...props
 }) => {
   const { colors } = useTheme();
   const { fill, border, tone } = KINDS[kind];
+  // Paper disables a control that has no handler, and keeps its colours.
+  const press = disabled || locked ? undefined : onPress;
+  const frame = [
+    styles.button,
+    fill && { backgroundColor: colors[fill] },
+    border && [styles.outlined, { borderColor: colors[border] }],
+    disabled && styles.disabled,
+    style,
+  ];
+  const picture = icon && <Icon name={icon} size={20} tone={tone} />;
+
+  if (useFitsPaper(label, { caption, ...props })) {
+    return (
+      <PaperButton
+        accessibilityLabel={label}
+        icon={icon && (() => picture)}
+        textColor={colors[tone]}
+        rippleColor={colors.pressed}
+        onPress={press}
+        style={frame}
+        contentStyle={border ? styles.insideBorder : styles.content}
+        labelStyle={[TYPE.body, styles.paperLabel]}
+      >
+        {label}
+      </PaperButton>
+    );
+  }
   return (
     <Touchable
       label={label}
       caption={caption}
-      disabled={disabled || locked}
-      style={[
-        styles.button,
-        { backgroundColor: colors[fill] },
-        border && { borderWidth: 1, borderColor: colors[border] },
-        disabled && styles.disabled,
-        style,
-      ]}
+      onPress={press}
+      style={[styles.padded, frame]}
       {...props}
     >
       <View style={styles.line}>
-        {icon && <Icon name={icon} size={20} tone={tone} />}
+        {picture}
         <Text weight="semibold" tone={tone} center style={styles.label}>
           {label}
         </Text>
@@ -58,10 +81,19 @@ const Button = ({
 const styles = StyleSheet.create({
   button: {
     borderRadius: RADIUS.button,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
     maxWidth: "100%",
+    justifyContent: "center",
   },
+  outlined: { borderWidth: 1 },
+  disabled: { opacity: 0.45 },
+  content: { minHeight: TOUCH },
+  insideBorder: { minHeight: TOUCH - 2 },
+  paperLabel: {
+    fontFamily: FONTS.semibold,
+    marginHorizontal: GUTTER,
+    flexShrink: 1,
+  },
+  padded: { paddingHorizontal: GUTTER, paddingVertical: 6 },
   line: {
     flexDirection: "row",
     alignItems: "center",
@@ -69,7 +101,6 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.45 },
 });
 
 export default Button;

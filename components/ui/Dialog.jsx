@@ -1,72 +1,75 @@
 import { useIsFocused } from "expo-router";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER, RADIUS } from "../Theme";
+import Appear from "./Appear";
+import Backdrop from "./Backdrop";
 import Heading from "./Heading";
+import Inline from "./Inline";
+import Overlay from "./Overlay";
+import Scroller, { NearestScroller } from "./Scroller";
 import Text from "./Text";
 
-/** Open while it is rendered. With `fixed`, the children do their own scrolling. */
-const Dialog = ({ title, message, onDismiss, fixed, children }) => {
+/**
+ * Open while it is rendered. `actions` are its buttons, the main one last.
+ * With `fixed`, the children do their own scrolling.
+ */
+const Dialog = ({ title, message, actions, onDismiss, fixed, children }) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   // A share, a reminder or the widget can open another screen, which a modal would cover.
-  const isInFront = useIsFocused();
+  if (!useIsFocused()) return null;
+
   const content = (
     <View style={[styles.content, fixed && styles.fill]}>
       <Heading variant="title">{title}</Heading>
       {message && <Text tone="muted">{message}</Text>}
       {children}
+      {actions && <Inline style={styles.actions}>{actions}</Inline>}
     </View>
   );
   return (
-    <Modal
-      visible={isInFront}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.dialog,
-            fixed && styles.tall,
-            {
-              backgroundColor: colors.card,
-              marginTop: top + GUTTER,
-              marginBottom: bottom + GUTTER,
-            },
-          ]}
+    <Overlay label={title} onDismiss={onDismiss}>
+      <Appear rise={0} style={styles.fill}>
+        <Backdrop onPress={onDismiss} style={styles.backdrop} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={styles.centre}
         >
-          {fixed ? (
-            content
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">
-              {content}
-            </ScrollView>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          <View
+            style={[
+              styles.dialog,
+              fixed && styles.tall,
+              {
+                backgroundColor: colors.card,
+                marginTop: top + GUTTER,
+                marginBottom: bottom + GUTTER,
+              },
+            ]}
+          >
+            <NearestScroller value={null}>
+              {fixed ? content : <Scroller>{content}</Scroller>}
+            </NearestScroller>
+          </View>
+        </KeyboardAvoidingView>
+      </Appear>
+    </Overlay>
   );
 };
 
 const styles = StyleSheet.create({
-  scrim: {
+  backdrop: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: "rgba(0, 0, 0, 0.55)",
+  },
+  centre: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: GUTTER,
-    backgroundColor: "rgba(0, 0, 0, 0.55)",
   },
   dialog: {
     width: "100%",
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
   },
   tall: { height: 600 },
   content: { padding: 20, gap: GAP },
+  actions: { justifyContent: "flex-end", rowGap: 8, paddingTop: 4 },
   fill: { flex: 1 },
 });
 

@@ -1,11 +1,14 @@
+import { use } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { FONTS, RADIUS, TOUCH } from "../Theme";
-import { textSize } from "./platform";
+import { growsWithText, textSize } from "./platform";
+import { NearestScroller, noteTypingIn } from "./Scroller";
 import Text from "./Text";
 
-/** A labelled text input with its error under it. `trailing` sits beside the input. */
-const Field = ({ label, hideLabel, error, trailing, ...props }) => {
+/** A labelled text input with its error under it. `trailing` sits beside the input. With `multiline` it grows with its text. */
+const Field = ({ label, hideLabel, error, trailing, onFocus, ...props }) => {
+  const scroller = use(NearestScroller);
   const { colors, dark } = useTheme();
   return (
     <View style={styles.field}>
@@ -20,6 +23,10 @@ const Field = ({ label, hideLabel, error, trailing, ...props }) => {
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? "dark" : "light"}
+          onFocus={(event) => {
+            noteTypingIn(scroller);
+            onFocus?.(event);
+          }}
           style={[
             styles.input,
             props.multiline && styles.multiline,
@@ -56,7 +63,7 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     fontSize: textSize(16),
   },
-  multiline: { textAlignVertical: "top", maxHeight: 200 },
+  multiline: { textAlignVertical: "top", minHeight: 72, ...growsWithText },
 });
 
 export default Field;

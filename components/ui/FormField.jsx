@@ -2,7 +2,7 @@ import { useField } from "formik";
 import Field from "./Field";
 
 /** A `Field` bound to the Formik value `name`. Its error shows once it has been left or submitted. */
-const FormField = ({ name, ...props }) => {
+const FormField = ({ name, onBlur, ...props }) => {
   const [{ value }, { error, touched }, { setValue, setTouched }] =
     useField(name);
   return (
@@ -10,8 +10,11 @@ const FormField = ({ name, ...props }) => {
       value={value}
       error={touched && error}
       onChangeText={(text) => setValue(text)}
-      // An error under a field that was only passed through would shift the form under the next tap.
-      onBlur={() => value !== "" && setTouched(true)}
+      onBlur={() => {
+        // An error under a field that was only passed through would shift the form under the next tap.
+        if (value !== "") setTouched(true);
+        onBlur?.();
+      }}
       {...props}
     />
   );

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, TOUCH } from "../Theme";
+import { COLUMN, TOUCH, TWO_COLUMNS } from "../Theme";
 import { useFontScale } from "./platform";
 import Text from "./Text";
 
-/** `right` is an icon button, or a string such as a counter. */
-const Header = ({ title, left, right }) => {
+/** `right` is an icon button, or a string such as a counter. `onScrim` is the header above a sheet. */
+const Header = ({ title, left, right, onScrim, wide }) => {
   const { colors } = useTheme();
   const hasCounter = typeof right === "string";
   // Equal sides centre the title. With large text there is no room to spare for that.
@@ -16,13 +16,19 @@ const Header = ({ title, left, right }) => {
   ];
   const { top } = useSafeAreaInsets();
   return (
-    <View style={{ paddingTop: top, backgroundColor: colors.card }}>
-      <View style={[COLUMN, styles.bar]}>
+    <View
+      style={{
+        paddingTop: top,
+        backgroundColor: onScrim ? colors.scrim : colors.card,
+      }}
+    >
+      <View style={[wide ? TWO_COLUMNS : COLUMN, styles.bar]}>
         <View style={side}>{left}</View>
         <Text
           role="heading"
           aria-level={1}
           variant="title"
+          tone={onScrim ? "onScrim" : "ink"}
           center
           style={styles.title}
         >

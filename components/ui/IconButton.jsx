@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { TOUCH } from "../Theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
@@ -12,7 +13,7 @@ const IconButton = ({ icon, tone = "ink", size = 24, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center" },
+  button: { alignItems: "center", borderRadius: TOUCH / 2 },
   disabled: { opacity: 0.3 },
 });
 

@@ -1,5 +1,5 @@
-import { StyleSheet, Switch, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import { Switch, useTheme } from "react-native-paper";
 import { lightPalette } from "../../utils/palette";
 import Row from "./Row";
 
@@ -15,6 +15,7 @@ const SwitchRow = ({ isOn, onChange, ...props }) => {
         <View aria-hidden inert style={styles.picture}>
           <Switch
             value={isOn}
+            color={colors.accent}
             trackColor={{ true: colors.accent, false: colors.edge }}
             thumbColor={lightPalette.page}
             activeThumbColor={lightPalette.page}

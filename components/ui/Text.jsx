@@ -3,7 +3,7 @@ import { useTheme } from "react-native-paper";
 import { FONTS } from "../Theme";
 import { textSize } from "./platform";
 
-/** `variant` is a key of the styles below, `tone` a palette colour, and `amount` gives tabular figures. */
+/** `variant` is a key of `TYPE`, `tone` a palette colour, and `amount` gives tabular figures. */
 const Text = ({
   variant = "body",
   tone = "ink",
@@ -17,7 +17,7 @@ const Text = ({
   return (
     <NativeText
       style={[
-        styles[variant],
+        TYPE[variant],
         { color: colors[tone] },
         weight && { fontFamily: FONTS[weight] },
         amount && styles.amount,
@@ -36,13 +36,16 @@ const type = (size, lineHeight, weight) => ({
   maxWidth: "100%",
 });
 
-const styles = StyleSheet.create({
+export const TYPE = StyleSheet.create({
   caption: type(12, 16, "regular"),
   small: type(14, 20, "regular"),
   body: type(16, 22, "regular"),
   title: type(18, 24, "semibold"),
   heading: type(22, 28, "bold"),
   figure: type(40, 48, "bold"),
+});
+
+const styles = StyleSheet.create({
   amount: { fontVariant: ["tabular-nums"] },
   center: { textAlign: "center" },
 });

@@ -1,5 +1,6 @@
 import {
   AccessibilityInfo,
+  Appearance,
   TextInput,
   useWindowDimensions,
 } from "react-native";
@@ -8,6 +9,13 @@ import {
 export const textSize = (points) => points;
 
 export const useFontScale = () => useWindowDimensions().fontScale;
+
+/** The style of a multiline input that needs no scrolling. */
+export const growsWithText = {};
+
+/** Makes the system's own pickers and menus "light" or "dark". With neither, they follow the device. */
+export const setSystemScheme = (scheme) =>
+  Appearance.setColorScheme(scheme ?? "unspecified");
 
 /** Moves screen-reader focus to a view. */
 export const moveFocusTo = (view) =>

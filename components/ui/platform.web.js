@@ -1,9 +1,27 @@
+import { create } from "zustand";
+
 const ROOT_SIZE = 16;
 
 export const textSize = (points) => `${points / ROOT_SIZE}rem`;
 
-export const useFontScale = () =>
+// Read once for each change, since reading it while rendering makes the browser lay out the page.
+const measureFontScale = () =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_SIZE;
+
+export const useFontScale = create(measureFontScale);
+
+const ruler = document.createElement("div");
+ruler.style.cssText = "position: fixed; width: 1rem";
+document.body.append(ruler);
+new ResizeObserver(() => useFontScale.setState(measureFontScale())).observe(
+  ruler,
+);
+
+export const growsWithText = { fieldSizing: "content" };
+
+export const setSystemScheme = (scheme) => {
+  document.documentElement.style.colorScheme = scheme ?? "light dark";
+};
 
 export const moveFocusTo = (element) => {
   element.tabIndex = -1;

@@ -1,0 +1,3 @@
+// Phones have no browser around the app.
+export const useBrowserBack = () => {};
+export const useUnloadWarning = () => {};
