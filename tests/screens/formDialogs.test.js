@@ -39,3 +39,20 @@ test.each([
     expect(screen.queryByLabelText(field)).toBeNull();
   },
 );
+
+test("a tap on the backdrop closes a dialog, and asks first when something was typed", async () => {
+  const tapBackdrop = async () => {
+    fireEvent(screen.getByTestId("backdrop"), "responderRelease");
+    await wait();
+  };
+  await seed();
+  await launch("/Settings");
+  await tap("Add category");
+  await tapBackdrop();
+  expect(screen.queryByLabelText("Name")).toBeNull();
+
+  await tap("Add category");
+  await type("Name", "Gifts");
+  await tapBackdrop();
+  see(QUESTION);
+});

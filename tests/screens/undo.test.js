@@ -1,4 +1,4 @@
-import { act, fireEvent } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import {
   fireGestureHandler,
@@ -15,6 +15,7 @@ import {
   see,
   seeNo,
   tap,
+  tapFast,
   wait,
 } from "../support/app";
 import { itemById, seed, takeReports } from "../support/data";
@@ -28,6 +29,15 @@ const skipFirst = async (...briefs) => {
 };
 const undoButtons = () => screen.queryAllByRole("button", { name: "Undo" });
 const moneyKept = () => screen.getByTestId("money-kept");
+const swipe = async (translationX) => {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("toast-swipe"), [
+      { translationX: 0 },
+      { translationX },
+    ]),
+  );
+  await wait();
+};
 
 test("follows across screens and a relaunch, and restores the state, the total and the reminder", async () => {
   const { id, dueAt } = await skipFirst({});
@@ -77,32 +87,50 @@ test("ends 10 seconds after the decision, and a clock set back does not revive i
   expect(undoButtons()).toHaveLength(0);
 });
 
-test("each decision has its own", async () => {
-  await skipFirst(
-    { state: "ready" },
-    { state: "ready", title: "Lamp", priceMinor: 1000 },
-  );
-  await tap("Next item");
-  await tap("Skip it");
-  await tap("Done");
-  expect(undoButtons()).toHaveLength(2);
-  fireEvent.press(undoButtons()[0]);
-  await wait();
-  expect(moneyKept()).toHaveTextContent("$10.00");
-  see("Skipped Lamp");
+describe("with several decisions", () => {
+  const skipTwo = async () => {
+    const first = await skipFirst(
+      { state: "ready" },
+      { state: "ready", title: "Lamp", priceMinor: 1000 },
+    );
+    await tap("Next item");
+    await tap("Skip it");
+    await tap("Done");
+    return Date.parse(itemById(first.id).decidedAt);
+  };
+
+  test("the latest shows, and using it brings back the one before, for what is left of its time", async () => {
+    const firstAt = await skipTwo();
+    see("Skipped Lamp");
+    seeNo("Skipped Canvas trainers");
+    await tap("Undo");
+    expect(moneyKept()).toHaveTextContent("$45.00");
+    await wait(firstAt + 9999 - Date.now());
+    see("Skipped Canvas trainers");
+    await wait(1);
+    expect(undoButtons()).toHaveLength(0);
+  });
+
+  test("each can be undone, but not both by a double tap", async () => {
+    await skipTwo();
+    await tapFast("Undo");
+    await wait(250);
+    await tapFast("Undo");
+    await wait();
+    expect(moneyKept()).toHaveTextContent("$45.00");
+    await tap("Undo");
+    expect(moneyKept()).toHaveTextContent("$0.00");
+  });
+
+  test("one swipe puts them all away", async () => {
+    await skipTwo();
+    await swipe(150);
+    expect(undoButtons()).toHaveLength(0);
+  });
 });
 
 test("a swipe puts it away and keeps the decision", async () => {
   const { id } = await skipFirst({ state: "ready" });
-  const swipe = async (translationX) => {
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId("toast-swipe"), [
-        { translationX: 0 },
-        { translationX },
-      ]),
-    );
-    await wait();
-  };
   await swipe(30);
   expect(undoButtons()).toHaveLength(1);
   await swipe(-150);

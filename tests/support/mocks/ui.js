@@ -18,3 +18,4 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(100),
   };
 });
+require("react-native").ActionSheetIOS.dismissActionSheet = jest.fn();
