@@ -10,6 +10,10 @@ export const MAX_DUE_TIMES = 100;
 const REFRESH_MS = REFRESH_MINUTES * MINUTE_MS;
 const COUNTDOWN_MS = 2 * DAY_MS;
 
+/** Whether a drawing is under half an hour old. A clock that was set back makes it stale. */
+export const isFresh = (drawnAt, now) =>
+  now >= drawnAt && now < drawnAt + REFRESH_MS;
+
 /** What is ready at an instant, given a snapshot taken before it. `dueTimes` is in order. */
 export const readyAt = ({ readyCount, dueTimes }, at) =>
   readyCount + sortedLastIndex(dueTimes, at);

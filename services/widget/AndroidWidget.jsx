@@ -1,4 +1,5 @@
 import { FlexWidget, TextWidget } from "react-native-android-widget";
+import { joinList } from "../wording/format";
 
 const MEDIUM_WIDTH = 250;
 
@@ -16,9 +17,7 @@ const line = (text, style, maxLines = 1) =>
 
 // The widget is drawn as one picture, so a screen reader has only this to go on.
 const speak = ({ keptLabel, kept, keptOthers, title, status, readyCount }) =>
-  [keptLabel, kept, keptOthers, title, status, readyCount]
-    .filter(Boolean)
-    .join(", ");
+  joinList([keptLabel, kept, keptOthers, title, status, readyCount]);
 
 const Column = ({ children }) => (
   <FlexWidget style={styles.column}>{children}</FlexWidget>

@@ -2,14 +2,14 @@ import { isRunningInExpoGo } from "expo";
 import { AppRegistry, Platform } from "react-native";
 import { WEEKLY_ID } from "../../rules/reminders";
 import { syncInBackground } from "../../services/startup/background";
-import { decideItem } from "../../services/commands/decisions";
-import { closeDatabase } from "../../services/db/connection";
-import { overviewStore } from "../../services/sync/live";
+import { saveNote } from "../../services/commands/answers";
+import { decideItem, extendWait } from "../../services/commands/decisions";
 import Notifier from "../../services/notifier";
 import { sync } from "../../services/sync";
 import { darkPalette, lightPalette } from "../../utils/palette";
 import { itemById, seed, takeReports } from "../support/data";
 import { registeredTasks } from "../support/doubles/backgroundTask";
+import { endProcess } from "../support/process";
 import { DAY, drain, HOUR, START } from "../support/time";
 import { lookAtWidget, nativeWidget } from "../support/widget";
 
@@ -35,12 +35,6 @@ const KEPT = ["Money kept", "$1,284.50", "+ €12.00"];
 const showWith = async (...items) => {
   await seed(...items);
   await sync();
-};
-
-/** Leaves nothing in memory, as when the system starts the process later for a task. */
-const killApp = async () => {
-  await closeDatabase();
-  overviewStore.setState(null, true);
 };
 
 test("with nothing stashed, both sizes say so and open Stash", async () => {
@@ -125,6 +119,34 @@ test("a failing widget fails no write, and the next sync mends it", async () => 
   expect(lookAtWidget().texts).toContain("$68.00");
 });
 
+test("it is written once for each change that it shows, and for no other", async () => {
+  await showWith(LAMP, TENT);
+  const writesAfter = async (change) => {
+    nativeWidget.writes = 0;
+    await change();
+    await drain();
+    return nativeWidget.writes;
+  };
+  expect(await writesAfter(() => saveNote("lamp", "Too big?"))).toBe(0);
+  expect(await writesAfter(sync)).toBe(0);
+  expect(await writesAfter(() => extendWait("tent", 1))).toBe(1);
+  expect(await writesAfter(() => decideItem("lamp", "skipped"))).toBe(1);
+});
+
+test.each([
+  [HOUR / 2 - 1, 1],
+  [HOUR / 2, 2],
+  [-1, 2],
+])(
+  "with nothing changed, a sync %d ms later makes %d writes in all",
+  async (ms, writes) => {
+    await showWith();
+    jest.setSystemTime(START + ms);
+    await sync();
+    expect(nativeWidget.writes).toBe(writes);
+  },
+);
+
 test("in Expo Go the widget's native code is never called", async () => {
   isRunningInExpoGo.mockReturnValueOnce(true);
   nativeWidget.isBroken = true;
@@ -134,7 +156,7 @@ test("in Expo Go the widget's native code is never called", async () => {
 
 test("the 30-minute task brings the widget and the weekly reminder up to date", async () => {
   await seed(LAMP, TENT);
-  await killApp();
+  await endProcess();
   syncInBackground();
   const [task] = registeredTasks.values();
   expect(task.minimumInterval).toBe(30);
@@ -188,9 +210,18 @@ if (Platform.OS === "ios") {
     expect(lookAtWidget().texts).toEqual([]);
   });
 } else {
+  test("a widget that was just added is drawn, though nothing changed", async () => {
+    await showWith(LAMP);
+    syncInBackground();
+    const [, provideTask] = registerHeadlessTask.mock.lastCall;
+    nativeWidget.reset();
+    await provideTask()({ widgetAction: "WIDGET_ADDED" });
+    expect(lookAtWidget().texts).toContain("Desk lamp");
+  });
+
   test("each update from Android works the widget out again from the database", async () => {
     await showWith(LAMP, TENT);
-    await killApp();
+    await endProcess();
     syncInBackground();
     const [, provideTask] = registerHeadlessTask.mock.lastCall;
     const update = async (time) => {

@@ -5,7 +5,7 @@ import { drawIosWidget, iosWidget } from "./doubles/iosWidget";
 
 const isIos = Platform.OS === "ios";
 
-/** What the system holds for the widget. Setting `isBroken` makes its updates fail. */
+/** What the system holds for the widget. `writes` counts its updates, and setting `isBroken` makes them fail. */
 export const nativeWidget = isIos ? iosWidget : androidWidget;
 
 /** What a user would see now, as `{ texts, colors, background, url }`. */

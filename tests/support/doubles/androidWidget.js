@@ -10,7 +10,9 @@ const [, { widgets }] = appConfig.expo.plugins.find(
 export const androidWidget = {
   drawn: {},
   isBroken: false,
-  reset: () => Object.assign(androidWidget, { drawn: {}, isBroken: false }),
+  writes: 0,
+  reset: () =>
+    Object.assign(androidWidget, { drawn: {}, isBroken: false, writes: 0 }),
 };
 
 const flatten = (node) => [node, ...node.children.flatMap(flatten)];
@@ -29,6 +31,7 @@ const requireDrawable = ({ type, props }) => {
 export const AndroidWidget = {
   getWidgetInfo: async (widgetName) => {
     if (androidWidget.isBroken) throw new Error("The launcher is unavailable");
+    androidWidget.writes++;
     if (!widgets.some(({ name }) => name === widgetName)) return [];
     return Object.values(WIDTHS).map((width) => ({
       widgetName,

@@ -42,8 +42,14 @@ export const iosWidget = {
   layout: null,
   timeline: [],
   isBroken: false,
+  writes: 0,
   reset: () =>
-    Object.assign(iosWidget, { layout: null, timeline: [], isBroken: false }),
+    Object.assign(iosWidget, {
+      layout: null,
+      timeline: [],
+      isBroken: false,
+      writes: 0,
+    }),
 };
 
 // UserDefaults aborts the app on a value that is not a property list.
@@ -70,6 +76,7 @@ export const createWidget = (name, layout) => {
       }));
       requirePropertyList(timeline);
       iosWidget.timeline = timeline;
+      iosWidget.writes++;
     },
   };
 };
