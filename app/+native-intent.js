@@ -1,3 +1,1 @@
-import { routeOfSystemLink } from "../services/incoming/systemLink";
-
-export const redirectSystemPath = ({ path }) => routeOfSystemLink(path);
+export { routeOfSystemLink as redirectSystemPath } from "../services/incoming/systemLink";

@@ -1,2 +1,1 @@
-/** Only the web app has an open tab for the extension to reuse. */
-export const onHandOver = () => () => {};
+export { onExtensionShare as onHandOver } from "./extension";

@@ -1,34 +1,44 @@
-// Opens the app as the system does. Tests that use it mock "expo-sharing".
+// Opens the app as the system does. A shared part is text, or `{ file }` for a picture.
 import { act } from "@testing-library/react-native";
-import { getSharedPayloads } from "expo-sharing";
+import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 import { Linking } from "react-native";
 import { launch, wait } from "./app";
-
-const SHARE_ACTION = "cooldown://expo-sharing";
+import {
+  deliver,
+  incoming,
+  sharingModule,
+  startProcess,
+} from "./doubles/incoming";
 
 const expoLinking = jest.requireMock("expo-linking");
 const listen = jest.spyOn(expoLinking, "addEventListener");
 
-const offer = (texts) =>
-  getSharedPayloads.mockReturnValueOnce(
-    texts.map((value) => ({ value, shareType: "text" })),
-  );
+// The router asks expo-linking for the first link on iOS, and React Native on Android.
+jest
+  .spyOn(expoLinking, "getLinkingURL")
+  .mockImplementation(() => incoming.link);
+jest
+  .spyOn(Linking, "getInitialURL")
+  .mockImplementation(async () => incoming.link);
+jest.spyOn(expoLinking, "clearInitialURL").mockImplementation(() => {
+  incoming.link = null;
+});
+// For tests that mock the whole of "expo-sharing".
+getSharedPayloads.mockImplementation?.(sharingModule.getSharedPayloads);
+clearSharedPayloads.mockImplementation?.(sharingModule.clearSharedPayloads);
 
-/** The router asks expo-linking for the first link on iOS, and React Native on Android. */
-export const launchByLink = (link) => {
-  jest.spyOn(expoLinking, "getLinkingURL").mockReturnValue(link);
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+const start = (intent) => {
+  startProcess(intent);
   return launch(null);
 };
 
-export const shareToClosedApp = (...texts) => {
-  offer(texts);
-  return launchByLink(SHARE_ACTION);
-};
+export const launchByLink = (link) => start({ link });
+export const launchByIcon = () => start({});
+export const launchFromRecents = () => start(null);
+export const shareToClosedApp = (...parts) => start({ parts });
 
-export const shareToOpenApp = async (...texts) => {
-  offer(texts);
+export const shareToOpenApp = async (...parts) => {
   const [, listener] = listen.mock.lastCall;
-  await act(() => listener({ url: SHARE_ACTION }));
+  await act(() => listener({ url: deliver({ parts }) }));
   await wait();
 };

@@ -40,3 +40,11 @@ jest.mock("react-native-android-widget/lib/commonjs/AndroidWidget", () =>
 jest.mock("../../../services/billing/store", () =>
   require("../../../services/billing/store.web"),
 );
+jest.mock(
+  "expo-sharing/build/SharingNativeModule",
+  () => require("../doubles/incoming").sharingModule,
+);
+
+beforeEach(() => {
+  require("../doubles/incoming").incoming.reset();
+});

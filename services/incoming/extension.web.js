@@ -1,7 +1,7 @@
 import { HAND_OVER_EVENT } from "../../utils/shareLink";
 
 /** Calls `open` with each share route that the extension sends to this tab. Gives a function to stop. */
-export const onHandOver = (open) => {
+export const onExtensionShare = (open) => {
   const take = (event) => {
     if (!/^share\?/.test(event.detail)) return;
     event.preventDefault();
