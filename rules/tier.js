@@ -33,5 +33,11 @@ export const requirePro = (pro) => {
 export const hasLapsed = (entitlement, now) =>
   Boolean(entitlement?.source) && !isPro(entitlement, now);
 
+/** Pro is off only because the store has not been heard from for 30 days. */
+export const isUnconfirmed = (entitlement, now) =>
+  entitlement?.tier === "pro" &&
+  !isPro(entitlement, now) &&
+  !(Date.parse(entitlement.expiresAt) <= now);
+
 export const isSubscriber = (entitlement, now) =>
   isPro(entitlement, now) && entitlement.source !== "lifetime";

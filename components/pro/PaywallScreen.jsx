@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { isTestStore } from "../../services/billing";
 import { t } from "../../utils/i18n";
@@ -11,6 +12,7 @@ import Inline from "../ui/Inline";
 import Note from "../ui/Note";
 import Row from "../ui/Row";
 import Section from "../ui/Section";
+import ConfirmPro from "./ConfirmPro";
 import LimitReason from "./LimitReason";
 import Plans from "./Plans";
 
@@ -22,8 +24,9 @@ const BENEFIT_ICONS = {
   spending: "wallet-outline",
 };
 
-const headline = (reason, { pro, subscriber }) => {
-  if (subscriber) return t("pro.reasons.lifetime");
+const headline = (reason, { pro, subscriber, unconfirmed }, isGained) => {
+  if (unconfirmed) return t("pro.status.unconfirmed");
+  if (subscriber && !isGained) return t("pro.reasons.lifetime");
   if (pro) return t("pro.status.active");
   return t(`pro.reasons.${REASONS.includes(reason) ? reason : "general"}`);
 };
@@ -31,12 +34,17 @@ const headline = (reason, { pro, subscriber }) => {
 const PaywallScreen = () => {
   const { reason } = useLocalSearchParams();
   const plan = usePlan();
+  // A pending purchase can clear, or the store come back, while this is open.
+  const [opened] = useState(plan);
+  const isGained =
+    plan.pro &&
+    (!opened.pro || opened.entitlement.source !== plan.entitlement.source);
   return (
     <Screen title={t("pro.title")} leave="close">
       {reason === "limit" && !plan.pro ? (
         <LimitReason />
       ) : (
-        <Heading>{headline(reason, plan)}</Heading>
+        <Heading>{headline(reason, plan, isGained)}</Heading>
       )}
       <Section>
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
@@ -48,7 +56,10 @@ const PaywallScreen = () => {
           {t("pro.testStore")}
         </Note>
       )}
-      <Plans />
+      {isGained && opened.subscriber && !plan.subscriber && (
+        <Note tone="ink">{t("pro.cancelSubscription")}</Note>
+      )}
+      {plan.unconfirmed ? <ConfirmPro /> : <Plans isGained={isGained} />}
       <Inline style={styles.links}>
         <Button
           kind="text"

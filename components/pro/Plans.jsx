@@ -1,9 +1,10 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { PLANS_ON_SALE, PRODUCT_IDS } from "../../rules/plans";
 import { Billing } from "../../services/billing";
 import { t } from "../../utils/i18n";
 import { goBack } from "../shell/routes";
+import { showNotice } from "../store/notices";
 import usePlan from "../store/usePlan";
 import Button from "../ui/Button";
 import Note from "../ui/Note";
@@ -18,9 +19,9 @@ const plansFor = ({ pro, subscriber }) => {
 };
 
 /** The plans that the user can still buy, and Restore. Success returns to the calling screen. */
-const Plans = () => {
+const Plans = ({ isGained }) => {
   const held = usePlan();
-  const plans = plansFor(held);
+  const plans = isGained ? [] : plansFor(held);
   const { products, retry } = usePrices();
   const { isBusy, outcome, run } = useStoreCall();
   const isArriving = useTapGuard();
@@ -31,6 +32,11 @@ const Plans = () => {
       if (outcome === "purchased" || outcome === "restored") goBack();
     }, [outcome]),
   );
+
+  const hasCleared = isGained && outcome === "pending";
+  useEffect(() => {
+    if (hasCleared) showNotice(t("pro.outcomes.purchased"));
+  }, [hasCleared]);
 
   if (plans.length === 0) {
     return <Button label={t("common.done")} onPress={goBack} />;

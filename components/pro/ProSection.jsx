@@ -9,27 +9,36 @@ import Row from "../ui/Row";
 import Section from "../ui/Section";
 import useStoreCall from "./useStoreCall";
 
-const describe = ({ pro, lapsed, entitlement }) => {
+const describe = ({ pro, lapsed, unconfirmed, entitlement }) => {
   if (!pro) {
-    const key = lapsed ? "pro.status.lapsed" : "pro.status.free";
+    const key = `pro.status.${unconfirmed ? "unconfirmed" : lapsed ? "lapsed" : "free"}`;
     return { label: t(key), detail: t(`${key}Detail`, { limit: FREE_LIMIT }) };
   }
   const { source, expiresAt } = entitlement;
-  const plan = t(`pro.plans.${source}`);
   const day = expiresAt && shortDay(localDay(expiresAt));
   return {
     label: t("pro.status.active"),
-    detail: day ? t("pro.status.paidUntil", { plan, day }) : plan,
+    detail: day
+      ? t(`pro.paidUntil.${source}`, { day })
+      : t(`pro.plans.${source}`),
   };
 };
 
 const ProSection = () => {
   const plan = usePlan();
-  const { isBusy, run } = useStoreCall();
+  const { isBusy, run, check } = useStoreCall();
   return (
     <Section title={t("pro.section")}>
       <Row icon="ribbon-outline" {...describe(plan)} />
-      {!plan.pro && (
+      {plan.unconfirmed && (
+        <Row
+          icon="cloud-outline"
+          label={t("pro.check")}
+          disabled={isBusy}
+          onPress={check}
+        />
+      )}
+      {!plan.pro && !plan.unconfirmed && (
         <Row
           icon="arrow-up-circle-outline"
           label={t(plan.lapsed ? "pro.renew" : "pro.upgrade")}

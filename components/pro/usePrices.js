@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { Billing } from "../../services/billing";
+import { onReconnect } from "../../services/device/network";
 
 /** The store's own prices. `products` is undefined while it is asked, and null if it didn't answer. */
 const usePrices = () => {
@@ -10,6 +11,7 @@ const usePrices = () => {
   );
   useEffect(() => {
     load();
+    return onReconnect(load);
   }, [load]);
 
   const retry = () => {

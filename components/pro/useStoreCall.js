@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Billing } from "../../services/billing";
 import { t } from "../../utils/i18n";
 import { attempt, clearNotice, showNotice } from "../store/notices";
 
@@ -16,7 +17,10 @@ const useStoreCall = () => {
     if (ended && ended !== "cancelled") showNotice(t(`pro.outcomes.${ended}`));
   };
 
-  return { isBusy, outcome, run };
+  /** Asks the store for the plan, whose answer shows by itself. */
+  const check = () => run(() => Billing.getEntitlement().then(() => null));
+
+  return { isBusy, outcome, run, check };
 };
 
 export default useStoreCall;

@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { hasLapsed, isSubscriber } from "../../rules/tier";
+import { hasLapsed, isSubscriber, isUnconfirmed } from "../../rules/tier";
 import { entitlementStore } from "../../services/billing/entitlement";
 import clock from "../../services/device/clock";
 import useOverview from "./useOverview";
@@ -11,6 +11,7 @@ const usePlan = () => {
     entitlement,
     pro: useOverview("pro"),
     lapsed: hasLapsed(entitlement, clock.now()),
+    unconfirmed: isUnconfirmed(entitlement, clock.now()),
     subscriber: isSubscriber(entitlement, clock.now()),
   };
 };

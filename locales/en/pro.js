@@ -6,6 +6,7 @@ export default {
   upgrade: "Upgrade to Pro",
   renew: "Renew Pro",
   switchToLifetime: "Switch to lifetime",
+  check: "Check again",
   restore: "Restore purchases",
   waitsOffer: "Short waits and lists with Pro",
 
@@ -15,7 +16,13 @@ export default {
     lapsed: "Pro has ended",
     lapsedDetail: "Your items, lists and spending are all still here",
     active: "Pro is active",
-    paidUntil: "%{plan}, paid until %{day}",
+    unconfirmed: "Connect to confirm Pro",
+    unconfirmedDetail:
+      "The store hasn't been reached for 30 days. Pro comes back as soon as it confirms your purchase.",
+  },
+  paidUntil: {
+    yearly: "Yearly, paid until %{day}",
+    monthly_legacy: "Monthly, paid until %{day}",
   },
   plans: {
     yearly: "Yearly",
@@ -53,6 +60,8 @@ export default {
     "Yearly renews each year at the store's price until you cancel. Cancel in the store's subscription settings at least 24 hours before it renews. Lifetime is one payment.",
   stillSubscribed:
     "Buying lifetime does not cancel your subscription. After the purchase, cancel it on the store's subscription page, which opens next.",
+  cancelSubscription:
+    "Your subscription still renews until you cancel it in the store's subscription settings.",
 
   terms: {
     title: "Terms",
@@ -87,8 +96,12 @@ export default {
         "When you add a link, the app fetches that page and its photo, without cookies. The shop sees the request and your IP address. The app also asks your device's app store for prices and for your plan. It never sees your payment details.",
       ],
       [
+        "Snapshots",
+        "Cooldown keeps snapshots of your records on this device, so that it can undo a restore or repair damage. A deleted item stays in them for 7 days, or for 30 days in one made before a restore, a repair or an update, and goes when you next open the app after that.",
+      ],
+      [
         "Moving or removing it",
-        "Export data, in Settings, makes a file that you choose where to send. Delete all data removes everything from this device, apart from the record that you have Pro.",
+        "Back up everything, in Settings, makes a file that you choose where to send. Delete all data removes everything from this device at once, snapshots included, apart from the record that you have Pro.",
       ],
     ],
   },

@@ -1,9 +1,9 @@
 import { PLANS_ON_SALE, PRODUCT_IDS, toEntitlement } from "../../rules/plans";
 import Refusal from "../../rules/Refusal";
-import { isPro, isSubscriber } from "../../rules/tier";
+import { isSubscriber } from "../../rules/tier";
 import { t } from "../../utils/i18n";
 import clock from "../device/clock";
-import { isOffline } from "../device/network";
+import { isOffline, onReconnect } from "../device/network";
 import { entitlementStore, saveEntitlement } from "./entitlement";
 
 const TIMEOUT_MS = 15_000;
@@ -48,7 +48,7 @@ const createBilling = (store) => {
     const owned = await store.getOwned();
     const next = toEntitlement(owned, cached(), clock.now());
     // Both stores answer from the device when cut off. Prices prove that this one was reached.
-    if (next.tier === "free" && isPro(cached(), clock.now())) {
+    if (next.tier === "free" && cached()?.tier === "pro") {
       await loadProducts();
     }
     // A slow answer from before a purchase must not undo it.
@@ -92,8 +92,10 @@ const createBilling = (store) => {
     return outcome;
   };
 
+  const checkAgain = () => getEntitlement().catch(() => {});
   // Renewals, refunds, and purchases that clear after a wait or a time-out.
-  store.onChange(() => getEntitlement().catch(() => {}));
+  store.onChange(checkAgain);
+  onReconnect(checkAgain);
 
   return { getProducts, purchase, restore, getEntitlement, switchToLifetime };
 };

@@ -1,5 +1,5 @@
 import { PRODUCT_IDS, toEntitlement } from "../../rules/plans";
-import { hasLapsed, isPro } from "../../rules/tier";
+import { hasLapsed, isPro, isUnconfirmed } from "../../rules/tier";
 import { DAY_MS } from "../../utils/dates";
 
 const CHECKED = Date.parse("2027-03-01T12:00:00Z");
@@ -21,6 +21,20 @@ test("a yearly plan ends at the moment of its expiry", () => {
   expect(hasLapsed(record, expiry - 1)).toBe(false);
   expect(isPro(record, expiry)).toBe(false);
   expect(hasLapsed(record, expiry)).toBe(true);
+});
+
+test("a plan is unconfirmed from the cache's end until its own expiry", () => {
+  const expiry = CHECKED + 60 * DAY_MS;
+  const record = toEntitlement([holding("yearly", expiry)], null, CHECKED);
+  const instants = [CHECKED + 30 * DAY_MS, CHECKED + 31 * DAY_MS, expiry];
+  expect(instants.map((now) => isUnconfirmed(record, now))).toEqual([
+    false,
+    true,
+    false,
+  ]);
+  expect(isUnconfirmed(toEntitlement([], record, CHECKED), CHECKED)).toBe(
+    false,
+  );
 });
 
 test("lifetime outranks a subscription, and other products give nothing", () => {

@@ -14,6 +14,7 @@ import {
   wait,
 } from "../support/app";
 import { rowsOf, seed } from "../support/data";
+import { setConnected } from "../support/doubles/netinfo";
 import { startAsPro } from "../support/pro";
 import { DAY } from "../support/time";
 
@@ -75,16 +76,37 @@ test("prices can be asked for again", async () => {
   see("Yearly: $14.99 a year");
 });
 
-test("a pending purchase says so, and unlocks when it clears", async () => {
-  await openPaywall();
+test.each([
+  ["lifetime", /^Lifetime:/],
+  ["yearly", /^Yearly:/],
+])(
+  "a pending %s purchase says so, and unlocks when it clears",
+  async (plan, button) => {
+    await openPaywall();
+    store.setMode("pending");
+    await tap(button);
+    see(/Your purchase is pending/);
+    await act(() => store.grant(plan));
+    await wait();
+    see("Pro is active");
+    seeNo(/is pending/);
+    seeNo(/^Lifetime:/);
+    await tap("Done");
+    seeNo("Free plan");
+  },
+);
+
+test("a pending switch to lifetime clears with a word on the subscription", async () => {
+  await startAsPro("yearly");
+  await seed();
+  await launch("/screens/Paywall");
   store.setMode("pending");
   await tap(/^Lifetime:/);
   see(/Your purchase is pending/);
   await act(() => store.grant("lifetime"));
   await wait();
-  see("Pro is active");
-  await tap("Done");
-  seeNo("Free plan");
+  seeNo(/is pending/);
+  see(/subscription still renews/);
 });
 
 test("Restore says when there is nothing, and brings back what there is", async () => {
@@ -118,7 +140,7 @@ test("a store that never answers doesn't hold up the first screen", async () => 
   seeNo("1 / 5");
 });
 
-test("Pro outlasts 29 days without the store, ends after 30, and returns with it", async () => {
+test("Pro outlasts 29 days without the store, pauses after 30, and returns with it", async () => {
   await startAsPro();
   await refreshEntitlement();
   store.setMode("fail");
@@ -127,8 +149,44 @@ test("Pro outlasts 29 days without the store, ends after 30, and returns with it
   await comeBackAfter(29 * DAY);
   see("Pro is active");
   await comeBackAfter(DAY);
-  see("Pro has ended");
+  see("Connect to confirm Pro");
   store.setMode("succeed");
   await comeBackAfter(0);
   see("Pro is active");
+});
+
+describe("after 31 days offline", () => {
+  beforeEach(async () => {
+    await startAsPro();
+    await seed();
+    setConnected(false);
+    jest.setSystemTime(Date.now() + 31 * DAY);
+  });
+
+  const reconnect = async () => {
+    await act(async () => setConnected(true));
+    await wait();
+  };
+
+  test.each(["/Settings", "/Spending", "/screens/Lists", "/screens/Paywall"])(
+    "%s asks a lifetime owner to connect, and Pro returns with the network",
+    async (route) => {
+      await launch(route);
+      see("Connect to confirm Pro");
+      seeNo(/Pro has ended|Renew Pro|Upgrade to Pro|^Yearly/);
+      await tap("Check again");
+      see(UNREACHABLE);
+
+      await reconnect();
+      seeNo("Connect to confirm Pro");
+      seeNo(/Pro has ended|Renew Pro|Upgrade to Pro|^Yearly/);
+    },
+  );
+
+  test("a purchase that was refunded meanwhile has ended", async () => {
+    await store.expire();
+    await launch("/Settings");
+    await reconnect();
+    see("Pro has ended");
+  });
 });
