@@ -1,4 +1,5 @@
-import { DAY_MS } from "../utils/dates";
+import { DAY_MS, MINUTE_MS } from "../utils/dates";
+import { extendedWait } from "./item";
 import { hasRoom } from "./tier";
 
 export const UNDO_MS = 10_000;
@@ -18,3 +19,13 @@ export const canUndo = (undo, { now, pro, activeCount }) =>
   now >= Date.parse(undo.decidedAt) &&
   now < undoEndsAt(undo) &&
   (!undo.savedSince || hasRoom(pro, activeCount));
+
+/** An early buy gets one offer to sleep on it. */
+export const shouldOfferSleep = ({ state, sleepOffered }) =>
+  state === "waiting" && !sleepOffered;
+
+const NIGHT_MS = 8 * 60 * MINUTE_MS;
+
+/** The wait once the user has chosen to sleep on it: a day longer if it has no night left. */
+export const waitAfterSleep = (item, now) =>
+  extendedWait(item, Date.parse(item.dueAt) - now < NIGHT_MS ? 1 : 0, now);

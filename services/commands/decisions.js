@@ -1,4 +1,4 @@
-import { canUndo } from "../../rules/decision";
+import { canUndo, waitAfterSleep } from "../../rules/decision";
 import { extendedWait, isActive } from "../../rules/item";
 import Refusal from "../../rules/Refusal";
 import { localDay, toIso } from "../../utils/dates";
@@ -21,6 +21,7 @@ const decide = async (db, now, item, outcome) => {
     state: outcome,
     decidedAt: toIso(now),
     decidedOn: localDay(now),
+    decidedEarly: item.state === "waiting" && now < Date.parse(item.dueAt),
   });
   await insert(db, "undos", {
     itemId: item.id,
@@ -37,6 +38,15 @@ export const decideItem = activeItemCommand(decide);
 
 /** Takes the id and a number of days. */
 export const extendWait = activeItemCommand(extend);
+
+/** Records that an early buy has had its one offer to sleep on it. */
+export const offerSleep = activeItemCommand((db, _, item) =>
+  update(db, "items", item.id, { sleepOffered: true }),
+);
+
+export const sleepOnIt = activeItemCommand((db, now, item) =>
+  update(db, "items", item.id, waitAfterSleep(item, now)),
+);
 
 const REMINDER_CHOICES = {
   skip: (db, now, item) => decide(db, now, item, "skipped"),
@@ -67,8 +77,19 @@ export const undoDecision = command(async (db, context, id) => {
     state: undo.priorState,
     decidedAt: null,
     decidedOn: null,
+    decidedEarly: false,
+    boughtLaterAt: null,
   });
 });
+
+/** Marks a skip by hand as bought after all, or takes the mark back. */
+export const markBoughtLater = command((db, { now }, id, isBought) =>
+  db.runAsync(
+    `UPDATE items SET boughtLaterAt = iif(?, coalesce(boughtLaterAt, ?), NULL)
+     WHERE id = ? AND state = 'skipped'`,
+    [isBought, toIso(now), id],
+  ),
+);
 
 /** A corrected answer keeps the day of the first, so it stays in that week's summary. */
 export const answerRegret = command((db, { now }, id, regret) =>
