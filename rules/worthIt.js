@@ -44,8 +44,35 @@ export const scoreAnswers = (answers) =>
 
 export const scoreBand = (score) => SCORE_BANDS.find(({ max }) => score <= max);
 
-/** Minor units per use over a year, unrounded. Null for Rarely and with no price. */
-export const costPerUse = (priceMinor, usage) => {
-  const uses = choiceFor(QUESTIONS[0], { usage })?.usesPerYear;
-  return uses && priceMinor !== null ? priceMinor / uses : null;
+/** The answers that speak against an item, by question, strongest first. */
+const DOUBTS = {
+  affordable: false,
+  ownAlternative: true,
+  usage: "rarely",
+  fullPriceStillWant: false,
 };
+
+export const isDoubt = (key, answers) => answers?.[key] === DOUBTS[key];
+
+/** The key of the question with the strongest doubt. Null with no doubt, and with no answers. */
+export const strongestDoubt = (answers) =>
+  Object.keys(DOUBTS).find((key) => isDoubt(key, answers)) ?? null;
+
+/** The keys of the answers that differ from the first ones, where those were kept. */
+export const changedAnswers = ({ firstAnswers, answers }) =>
+  firstAnswers && answers
+    ? QUESTIONS.map(({ key }) => key).filter(
+        (key) => firstAnswers[key] !== answers[key],
+      )
+    : [];
+
+// "Other" and custom categories may hold anything, a takeaway too.
+const LASTING_CATEGORIES = ["clothing", "electronics", "home", "hobbies"];
+
+/** Minor units per use over a year, unrounded. Null wherever that figure would flatter the item. */
+export const costPerUse = ({ priceMinor, answers }, categoryKey) =>
+  priceMinor &&
+  LASTING_CATEGORIES.includes(categoryKey) &&
+  !strongestDoubt(answers)
+    ? priceMinor / choiceFor(QUESTIONS[0], answers).usesPerYear
+    : null;

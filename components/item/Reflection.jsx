@@ -1,66 +1,80 @@
-import throttle from "lodash/throttle";
-import { useEffect, useMemo, useState } from "react";
-import { AppState } from "react-native";
-import { MAX_NOTE_LENGTH } from "../../rules/item";
-import { saveNote } from "../../services/commands/answers";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { t } from "../../utils/i18n";
-import { lengthOf } from "../../utils/text";
-import { attempt } from "../store/notices";
+import useOverview from "../store/useOverview";
 import Card from "../ui/Card";
 import Field from "../ui/Field";
 import Heading from "../ui/Heading";
+import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
+import NoteQuote from "./NoteQuote";
+import useNote from "./useNote";
+import { untilDue } from "./when";
 
-const SAVE_EVERY_MS = 200;
+/**
+ * The reflection question and its note. With `quoted`, a note that is already there is a
+ * quotation until it is tapped. Give it the item's id as `key`.
+ */
+const Reflection = ({ item, quoted }) => {
+  const note = useNote(item);
+  const today = useOverview("today");
+  // The box that is being typed in never turns into a quotation.
+  const [editing, setEditing] = useState(null);
+  const isQuote = quoted && !editing && note.text === item.reflectionNote;
 
-/** The reflection question and its note, which saves as it is typed. Give it the item's id as `key`. */
-const Reflection = ({ item }) => {
-  // Typed text stays here until the database has it. After that the stored note shows, so an
-  // edit on another screen appears too.
-  const [typed, setTyped] = useState(null);
-  const save = useMemo(
-    () => throttle((text) => attempt(saveNote(item.id, text)), SAVE_EVERY_MS),
-    [item.id],
-  );
-
-  useEffect(() => {
-    const leaving = AppState.addEventListener("change", save.flush);
-    return () => {
-      leaving.remove();
-      save.flush();
-    };
-  }, [save]);
-
-  const stored = item.reflectionNote ?? "";
-  const [lastStored, setLastStored] = useState(stored);
-  if (stored !== lastStored) {
-    setLastStored(stored);
-    if (typed === stored) setTyped(null);
-  }
-
-  const note = typed ?? stored;
-  const excess = lengthOf(note) - MAX_NOTE_LENGTH;
   const change = (text) => {
-    setTyped(text);
-    save(Array.from(text).slice(0, MAX_NOTE_LENGTH).join(""));
+    setEditing(editing ?? "typed");
+    note.change(text);
   };
 
   return (
     <Card>
-      <Heading variant="body" weight="semibold">
+      <Heading
+        variant={isQuote ? "small" : "body"}
+        weight={isQuote ? "regular" : "semibold"}
+        tone={isQuote ? "muted" : "ink"}
+      >
         {item.reflectionQuestion}
       </Heading>
-      <Field
-        multiline
-        hideLabel
-        label={t("item.note")}
-        placeholder={t("item.notePlaceholder")}
-        value={note}
-        error={excess > 0 && t("item.noteTooLong", { count: excess })}
-        onChangeText={change}
-        onBlur={() => save.flush()}
-      />
+      {isQuote ? (
+        <Touchable
+          hint={t("item.editNote")}
+          onPress={() => setEditing("tapped")}
+          style={styles.quote}
+        >
+          <NoteQuote item={item} />
+          <Icon name="pencil" size={16} />
+        </Touchable>
+      ) : (
+        <Field
+          multiline
+          hideLabel
+          autoFocus={editing === "tapped"}
+          label={t("item.note")}
+          placeholder={
+            item.state === "waiting"
+              ? untilDue("item.notePlaceholder", item, today)
+              : t("item.notePlaceholder.plain")
+          }
+          value={note.text}
+          error={
+            note.excess > 0 && t("item.noteTooLong", { count: note.excess })
+          }
+          onChangeText={change}
+          onBlur={note.finish}
+        />
+      )}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  quote: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+});
 
 export default Reflection;

@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: 14,
-    minHeight: 64,
+    paddingVertical: 10,
+    minHeight: 56,
   },
   text: { flex: 1 },
 });

@@ -1,53 +1,27 @@
 import { StyleSheet, View } from "react-native";
 import { breakdown } from "../../rules/worthIt";
 import { t } from "../../utils/i18n";
+import useQuestionWords from "../item/useQuestionWords";
 import Bar from "../ui/Bar";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
-import { answerLabel } from "./wording";
 
-/** Each answer with its points. With `onChange`, tapping one passes its question's index. */
-const Breakdown = ({ answers, locked, onChange }) =>
-  breakdown(answers).map(({ key, value, points, max }, index) => {
-    const topic = t(`worthIt.questions.${key}.topic`);
-    const earned = t("worthIt.points", { points, max });
-    const content = (
-      <>
-        <Text variant="small" tone="muted">
-          {topic}
+/** Each answer with its points. */
+const Breakdown = ({ item }) => {
+  const words = useQuestionWords(item);
+  return breakdown(item.answers).map(({ key, value, points, max }) => (
+    <View key={key} accessible style={styles.answer}>
+      <Inline spread>
+        <Text variant="small">{words(key, `chip.${value}`)}</Text>
+        <Text variant="small" weight="semibold">
+          {t("worthIt.points", { points, max })}
         </Text>
-        <Inline spread>
-          <Text weight="semibold">{answerLabel(value)}</Text>
-          <Text
-            variant="small"
-            weight="semibold"
-            tone={points ? "green" : "muted"}
-          >
-            {earned}
-          </Text>
-        </Inline>
-        <Bar share={points / max} />
-      </>
-    );
-    return onChange ? (
-      <Touchable
-        key={key}
-        label={`${topic}: ${answerLabel(value)}, ${earned}`}
-        hint={t("worthIt.changeHint")}
-        disabled={locked}
-        onPress={() => onChange(index)}
-        style={styles.answer}
-      >
-        {content}
-      </Touchable>
-    ) : (
-      <View key={key} accessible style={styles.answer}>
-        {content}
-      </View>
-    );
-  });
+      </Inline>
+      <Bar tone="muted" share={points / max} />
+    </View>
+  ));
+};
 
-const styles = StyleSheet.create({ answer: { gap: 2, paddingBottom: 2 } });
+const styles = StyleSheet.create({ answer: { gap: 4, paddingBottom: 2 } });
 
 export default Breakdown;

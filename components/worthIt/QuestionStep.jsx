@@ -1,52 +1,50 @@
 import { StyleSheet, View } from "react-native";
 import { t } from "../../utils/i18n";
+import useQuestionWords from "../item/useQuestionWords";
 import { GAP } from "../Theme";
 import Appear from "../ui/Appear";
 import Heading from "../ui/Heading";
+import Icon from "../ui/Icon";
 import Text from "../ui/Text";
-import useTapGuard from "../ui/useTapGuard";
+import useIsCramped from "../ui/useIsCramped";
 import AnswerOption from "./AnswerOption";
-import RecentBuys from "./RecentBuys";
-import { answerLabel, perUseLine } from "./wording";
+import { answerLabel } from "./wording";
 
-const usageHelp = (item, usage) =>
-  usage === "rarely" ? t("worthIt.rarelyHelp") : perUseLine(item, usage);
+// Three questions offer Yes and No, so each has a face of its own.
+const ICONS = {
+  usage: "repeat-outline",
+  ownAlternative: "copy-outline",
+  affordable: "wallet-outline",
+  fullPriceStillWant: "pricetags-outline",
+};
 
-/** One question. Give it the question's key as `key`, so that each starts locked against a double tap. */
-const QuestionStep = ({
-  item,
-  question,
-  answer,
-  recentBuys,
-  isLeaving,
-  onAnswer,
-}) => {
-  const locked = useTapGuard() || isLeaving;
+/** One question, with `children` under its words. */
+const QuestionStep = ({ item, question, answer, onAnswer, children }) => {
+  const words = useQuestionWords(item);
+  const isCramped = useIsCramped();
   const { key, choices } = question;
-  const ask = t(`worthIt.questions.${key}.ask`);
+  const ask = words(key, "ask");
   return (
     <Appear style={styles.step}>
       <View style={styles.ask}>
+        {!isCramped && <Icon name={ICONS[key]} size={32} tone="ink" />}
         <Heading takesFocus>{ask}</Heading>
         <Text variant="small" tone="muted">
-          {t(`worthIt.questions.${key}.help`)}
+          {words(key, "help")}
         </Text>
       </View>
+      {children}
       <View role="radiogroup" aria-label={ask} style={styles.step}>
         {choices.map(({ value }) => (
           <AnswerOption
             key={String(value)}
             label={answerLabel(value)}
-            help={key === "usage" ? usageHelp(item, value) : null}
+            help={value === "rarely" ? t("worthIt.rarelyHelp") : null}
             checked={value === answer}
-            disabled={locked}
             onPress={() => onAnswer(value)}
           />
         ))}
       </View>
-      {key === "ownAlternative" && recentBuys?.length > 0 && (
-        <RecentBuys buys={recentBuys} categoryId={item.categoryId} />
-      )}
     </Appear>
   );
 };

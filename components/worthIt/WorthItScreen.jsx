@@ -14,11 +14,12 @@ import ScoreResult from "./ScoreResult";
 /** With `justSaved`, it ends at Stash. Otherwise it returns to the screen that opened it. */
 const WorthItScreen = () => {
   const item = useQuery(readItem, { id: useItemId() });
-  const leave = useLocalSearchParams().justSaved ? goHome : goBack;
+  const { justSaved, change } = useLocalSearchParams();
+  const leave = justSaved ? goHome : goBack;
 
   if (!item) return <ItemGone item={item} title={t("worthIt.title")} />;
   if (isActive(item))
-    return <QuestionFlow key={item.id} item={item} onLeave={leave} />;
+    return <QuestionFlow key={item.id} item={item} change={change} onLeave={leave} />;
   if (item.answers)
     return <ScoreResult item={item} onBack={leave} onDone={leave} />;
   return (

@@ -1,63 +1,57 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { QUESTIONS, scoreAnswers } from "../../rules/worthIt";
 import { saveAnswers } from "../../services/commands/answers";
 import { feel } from "../../services/device/haptics";
 import { attempt } from "../store/notices";
 
 export const RESULT = QUESTIONS.length;
-// Long enough to see the answer marked before the next question.
-const PAUSE_MS = 160;
 
-/** Steps through the questions. Nothing is written until all four have answers. */
-const useQuestionFlow = (item) => {
+const stepOf = (question) => QUESTIONS.findIndex(({ key }) => key === question);
+
+/**
+ * Steps through the questions. Nothing is written until all four have answers. With `change`, a
+ * question's key, it asks that one of a scored item and then calls `onChanged`.
+ */
+const useQuestionFlow = (item, change, onChanged) => {
   const [isFirstTake] = useState(item.answers === null);
-  const [answers, setAnswers] = useState({});
-  const [step, setStep] = useState(0);
-  const [isCorrecting, setCorrecting] = useState(false);
-  const [isLeaving, setLeaving] = useState(false);
-  const timer = useRef(null);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const isAlone = !isFirstTake && stepOf(change) >= 0;
+  const [answers, setAnswers] = useState(isAlone ? item.answers : {});
+  const [{ step, isCorrecting }, goTo] = useState({
+    step: isAlone ? stepOf(change) : 0,
+  });
+  const isSaving = useRef(false);
 
-  const goTo = (next) => {
-    clearTimeout(timer.current);
-    setStep(next);
-    setLeaving(false);
-    if (next === RESULT) setCorrecting(false);
+  const save = async (next) => {
+    isSaving.current = true;
+    const saved = await attempt(saveAnswers(item.id, next, { isFirstTake }));
+    isSaving.current = false;
+    return saved;
   };
 
+  // The next question comes at once. A pause to show the mark would swallow a quick next tap.
   const answer = async (value) => {
+    if (isSaving.current) return;
     const next = { ...answers, [QUESTIONS[step].key]: value };
     feel("answer");
     setAnswers(next);
-    setLeaving(true);
-    const isComplete = scoreAnswers(next) !== null;
-    if (
-      isComplete &&
-      !(await attempt(saveAnswers(item.id, next, { isFirstTake })))
-    ) {
-      setLeaving(false);
-      return;
-    }
-    timer.current = setTimeout(
-      () => goTo(isCorrecting ? RESULT : step + 1),
-      PAUSE_MS,
-    );
+    if (scoreAnswers(next) !== null && !(await save(next))) return;
+    if (isAlone) onChanged();
+    else goTo({ step: isCorrecting ? RESULT : step + 1 });
   };
 
-  const correct = (index) => {
-    setCorrecting(true);
-    goTo(index);
+  const correct = (question) => {
+    setAnswers(item.answers);
+    goTo({ step: stepOf(question), isCorrecting: true });
   };
 
   const previous = isCorrecting ? RESULT : step - 1;
   return {
     step,
     answers,
-    isLeaving,
     answer,
     correct,
-    /** Null on the first question, where Back leaves the screen. */
-    stepBack: previous < 0 ? null : () => goTo(previous),
+    /** Null where Back leaves the screen. */
+    stepBack: isAlone || previous < 0 ? null : () => goTo({ step: previous }),
   };
 };
 

@@ -12,7 +12,56 @@ export default {
   openLink: "Open link",
   linkFailed: "Couldn't open the link.",
   note: "Your note",
-  notePlaceholder: "A note for yourself",
+  notePlaceholder: {
+    plain: "A note for yourself",
+    today: "A note for later today",
+    tomorrow: "A note for tomorrow's you",
+    weekday: "A note for %{when}'s you",
+    date: "A note to read on %{when}",
+  },
+  noteQuote: "“%{note}”",
+  editNote: "Edit your note",
+  noteFailed:
+    "Couldn't save your note yet, and Cooldown keeps trying. Check that the device has free space.",
+  written: {
+    today: {
+      morning: "You, this morning",
+      afternoon: "You, this afternoon",
+      evening: "You, this evening",
+      night: "You, tonight",
+    },
+    yesterday: {
+      morning: "You, yesterday morning",
+      afternoon: "You, yesterday afternoon",
+      evening: "You, yesterday evening",
+      night: "You, last night",
+    },
+    weekday: {
+      morning: "You, on %{weekday} morning",
+      afternoon: "You, on %{weekday} afternoon",
+      evening: "You, on %{weekday} evening",
+      night: "You, on %{weekday} night",
+    },
+    date: "You, on %{day}",
+    unknown: "You, earlier",
+  },
+  parked: {
+    today: "Parked until %{when}",
+    tomorrow: "Parked until tomorrow",
+    weekday: "Parked until %{when}",
+    date: "Parked until %{when}",
+  },
+  parkedHint: "Nothing to do until then.",
+  priceUnseen: {
+    mark: "Check the price",
+    why: "This price was filled in after you saved.",
+    confirm: "Looks right",
+  },
+  moreCurrencies: {
+    one: "+ 1 more currency",
+    other: "+ %{count} more currencies",
+  },
+  fewerCurrencies: "Show fewer",
   noteTooLong: {
     one: "A note holds 2,000 characters. The last one is not saved.",
     other: "A note holds 2,000 characters. The last %{count} are not saved.",

@@ -1,29 +1,51 @@
 import { isActive } from "../../rules/item";
+import { toNote } from "../../rules/reflection";
 import Refusal from "../../rules/Refusal";
 import { scoreAnswers } from "../../rules/worthIt";
-import { localDay } from "../../utils/dates";
+import { localDay, toIso } from "../../utils/dates";
 import { t } from "../../utils/i18n";
+import { transact } from "../db/connection";
 import { update } from "../db/rows";
+import clock from "../device/clock";
 import command from "./command";
 import { requireItem } from "./items";
 
 /** A last keystroke may arrive after its item was deleted, which is no failure. */
-export const saveNote = command((db, _, id, note) =>
-  update(db, "items", id, { reflectionNote: note.trim() ? note : null }),
-);
+const writeNote = (db, { now }, id, typed) => {
+  const note = toNote(typed);
+  return db.runAsync(
+    `UPDATE items SET reflectionNote = $note, noteWrittenAt = $writtenAt
+     WHERE id = $id AND reflectionNote IS NOT $note`,
+    { $id: id, $note: note, $writtenAt: note && toIso(now) },
+  );
+};
 
-/** `isFirstTake` stays true while the user corrects their first set of answers. */
+export const saveNote = command(writeNote);
+
+/** Keeps a note that is still being typed. Only its own box shows it, so nothing is synced. */
+export const saveNoteSoFar = (id, typed) =>
+  transact((db) => writeNote(db, { now: clock.now() }, id, typed));
+
+/**
+ * Takes all four answers, or those that change. With `isFirstTake` the user is correcting their
+ * first set, which on any later day counts as a retake.
+ */
 export const saveAnswers = command(
-  async (db, { now }, id, answers, { isFirstTake }) => {
+  async (db, { now }, id, given, { isFirstTake } = {}) => {
     const item = await requireItem(db, id);
     if (!isActive(item)) throw new Refusal(t("worthIt.frozen"));
+    const answers = { ...item.answers, ...given };
     const score = scoreAnswers(answers);
+    const today = localDay(now);
+    const isFirst =
+      item.firstScore === null || (isFirstTake && item.firstScoredOn === today);
     await update(db, "items", id, {
       answers,
       worthItScore: score,
-      ...((isFirstTake || item.firstScore === null) && {
+      ...(isFirst && {
+        firstAnswers: answers,
         firstScore: score,
-        firstScoredOn: localDay(now),
+        firstScoredOn: today,
       }),
     });
   },
