@@ -6,13 +6,16 @@ import { t } from "../../utils/i18n";
 import Text from "../ui/Text";
 import { writtenLine } from "./when";
 
-/** The user's own words, and when they wrote them. */
-const NoteQuote = ({ item }) => {
+/** The user's own words, and when they wrote them. `lines` cuts a long note short. */
+const NoteQuote = ({ item, lines }) => {
   const { colors } = useTheme();
   const [now] = useState(clock.now);
   return (
     <View style={styles.quote}>
-      <Text style={[styles.words, { borderColor: colors.accent }]}>
+      <Text
+        numberOfLines={lines}
+        style={[styles.words, { borderColor: colors.accent }]}
+      >
         {t("item.noteQuote", { note: item.reflectionNote.trim() })}
       </Text>
       <Text variant="small" tone="muted">

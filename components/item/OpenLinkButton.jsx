@@ -3,13 +3,16 @@ import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import Button from "../ui/Button";
 
-const OpenLinkButton = ({ item, kind = "text", ...props }) =>
+export const openItemLink = (item) =>
+  attempt(openLink(item.sourceUrl), t("item.linkFailed"));
+
+const OpenLinkButton = ({ item, ...props }) =>
   item.sourceUrl && (
     <Button
-      kind={kind}
+      kind="text"
       icon="open-outline"
       label={t("item.openLink")}
-      onPress={() => attempt(openLink(item.sourceUrl), t("item.linkFailed"))}
+      onPress={() => openItemLink(item)}
       {...props}
     />
   );

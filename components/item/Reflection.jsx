@@ -42,7 +42,7 @@ const Reflection = ({ item, quoted }) => {
           onPress={() => setEditing("tapped")}
           style={styles.quote}
         >
-          <NoteQuote item={item} />
+          <NoteQuote item={item} lines={4} />
           <Icon name="pencil" size={16} />
         </Touchable>
       ) : (

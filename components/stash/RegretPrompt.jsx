@@ -1,4 +1,6 @@
-import { priceLabel } from "../../services/wording/format";
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
+import { joinFacts, joinList, priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
 import RegretChoices from "../item/RegretChoices";
@@ -8,24 +10,22 @@ import { showNotice } from "../store/notices";
 import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 
-const RegretPrompt = ({ item, position }) => {
-  const facts = `${priceLabel(item)} · ${statusOf(item)}`;
+const RegretPrompt = ({ item }) => {
+  const facts = joinFacts([priceLabel(item), statusOf(item)]);
   return (
     <Card>
       <Touchable
-        label={`${item.title}, ${facts}`}
+        label={joinList([item.title, facts])}
         onPress={() => openScreen("ItemDetail", { id: item.id })}
       >
         <ItemLine item={item} detail={facts} />
       </Touchable>
       <RegretChoices
-        key={item.id}
         item={item}
-        position={position}
         onAnswered={() => showNotice(t("stash.regretSaved"))}
       />
     </Card>
   );
 };
 
-export default RegretPrompt;
+export default memo(RegretPrompt, isEqual);

@@ -44,9 +44,9 @@ const StashList = ({ tab, filters, ...props }) => {
     return tab === "ready" && state === "bought" ? "prompt" : "item";
   };
 
-  const renderRow = ({ item, index }) => {
+  const renderRow = ({ item }) => {
     const kind = kindOf(item);
-    if (kind === "prompt") return <RegretPrompt item={item} position={index} />;
+    if (kind === "prompt") return <RegretPrompt item={item} />;
     if (kind === "month") {
       return (
         <Heading variant="small" weight="semibold" tone="muted">

@@ -7,26 +7,28 @@ import ListFilter from "./ListFilter";
 import { openScreen } from "../shell/routes";
 import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
-import { GAP, GUTTER, RADIUS } from "../Theme";
+import { GUTTER, RADIUS } from "../Theme";
 import Button from "../ui/Button";
 import Tabs from "../ui/Tabs";
+import useArrival from "../ui/useArrival";
 import useColumnMargin from "../ui/useColumnMargin";
 import LastWeekCard from "../weekly/LastWeekCard";
-import Drafts from "./Drafts";
 import HistoryFilters from "./HistoryFilters";
 import MoneyKept from "../kept/MoneyKept";
+import LooseEnds from "./LooseEnds";
 import NotificationBanner from "../reminders/NotificationBanner";
 import StashEmpty from "./StashEmpty";
 import StashList from "./StashList";
+import useStashView from "./useStashView";
 
 const StashScreen = () => {
   const counts = useOverview("counts");
   const pro = useOverview("pro");
   const margin = useColumnMargin();
-  const [tab, setTab] = useState("waiting");
-  const [listId, setListId] = useState(null);
-  // A list that is deleted stops filtering.
-  const list = useOverview("lists").find(({ id }) => id === listId);
+  const { tab, list, order, lastAddedId, showTab, showList, showPrompts } =
+    useStashView();
+  // Answering a prompt or starting a draft slides the next one under the finger.
+  useArrival([counts.prompts, counts.ready, counts.waiting].join());
   const [historyFilters, setHistoryFilters] = useState({
     search: "",
     outcome: null,
@@ -38,8 +40,6 @@ const StashScreen = () => {
       value: "ready",
       label: t("stash.tabs.ready"),
       badge: counts.ready,
-      // Regret prompts don't count as ready, so they get a mark and no number.
-      dot: counts.prompts > 0,
       hint: t("stash.readyHint", { count: counts.ready }),
     },
     { value: "history", label: t("stash.tabs.history") },
@@ -57,15 +57,22 @@ const StashScreen = () => {
       }
     >
       <StashList
+        // A new item leads the list, so the list starts from its top again.
+        key={lastAddedId}
         tab={tab}
-        filters={{ listId: list?.id, ...(tab === "history" && historyFilters) }}
+        filters={{
+          listId: list?.id,
+          ...order,
+          ...(tab === "history" && historyFilters),
+        }}
         header={
           <>
             <MoneyKept />
             <LastWeekCard />
             <NotificationBanner />
-            <Tabs tabs={tabs} value={tab} onChange={setTab} />
-            <ListFilter value={list?.id ?? null} onChange={setListId} />
+            <Tabs tabs={tabs} value={tab} onChange={showTab} />
+            {tab !== "history" && <LooseEnds onShowPrompts={showPrompts} />}
+            <ListFilter value={list?.id ?? null} onChange={showList} />
             {tab === "history" && counts.decided > 0 && (
               <HistoryFilters
                 filters={historyFilters}
@@ -76,19 +83,17 @@ const StashScreen = () => {
         }
         empty={
           list ? (
-            <EmptyList list={list} onShowAll={() => setListId(null)} />
+            <EmptyList list={list} onShowAll={() => showList(null)} />
           ) : (
-            <StashEmpty tab={tab} onShowReady={() => setTab("ready")} />
+            <StashEmpty tab={tab} onShowReady={() => showTab("ready")} />
           )
         }
-        footer={
-          <View style={styles.footer}>{tab === "waiting" && <Drafts />}</View>
-        }
+        footer={<View style={styles.footer} />}
       />
       <Button
         icon="add"
         label={t("common.add")}
-        onPress={() => openScreen("ItemForm")}
+        onPress={() => openScreen("ItemForm", list && { list: list.id })}
         style={[styles.add, { right: margin }]}
       />
     </Screen>
@@ -97,7 +102,7 @@ const StashScreen = () => {
 
 const styles = StyleSheet.create({
   // The last row scrolls clear of the Add button.
-  footer: { paddingTop: GAP, paddingBottom: 72 },
+  footer: { height: 72 },
   add: {
     position: "absolute",
     bottom: GUTTER,

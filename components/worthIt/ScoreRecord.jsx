@@ -12,10 +12,10 @@ const ScoreRecord = ({ item }) => {
   const told = isGood ? "glad" : "regret";
   if (record[told] === 0) return null;
   return (
-      <FactLine
-        icon="time-outline"
-        parts={tParts(`worthIt.record.${told}`, record)}
-      />
+    <FactLine
+      icon="time-outline"
+      parts={tParts(`worthIt.record.${told}`, record)}
+    />
   );
 };
 

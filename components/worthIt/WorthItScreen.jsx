@@ -19,7 +19,9 @@ const WorthItScreen = () => {
 
   if (!item) return <ItemGone item={item} title={t("worthIt.title")} />;
   if (isActive(item))
-    return <QuestionFlow key={item.id} item={item} change={change} onLeave={leave} />;
+    return (
+      <QuestionFlow key={item.id} item={item} change={change} onLeave={leave} />
+    );
   if (item.answers)
     return <ScoreResult item={item} onBack={leave} onDone={leave} />;
   return (

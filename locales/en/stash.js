@@ -7,6 +7,11 @@ export default {
     one: "1 item is ready",
     other: "%{count} items are ready",
   },
+  prompts: {
+    one: "1 buy to look back on",
+    other: "%{count} buys to look back on",
+  },
+  chooseList: "Show one list",
   showReady: "See what's ready",
   empty: {
     start: {
@@ -18,10 +23,10 @@ export default {
       hint: "Tap Add, or share a product to Cooldown from any shop's app.",
     },
     allReady: {
-      title: "Nothing is waiting",
+      title: "Every wait is over",
       hint: {
-        one: "1 item has finished its wait.",
-        other: "%{count} items have finished their wait.",
+        one: "1 item is ready to decide.",
+        other: "%{count} items are ready to decide.",
       },
     },
     ready: {
@@ -38,7 +43,17 @@ export default {
   outcome: "Outcome",
   outcomes: { all: "All", skipped: "Skipped", bought: "Bought" },
   regretSaved: "Noted. You can change it in the item's details.",
-  drafts: "Drafts, with no timer yet",
-  discardDraft: "Discard draft: %{name}",
-  discardTitle: "Discard the draft “%{name}”?",
+  drafts: {
+    title: "Drafts",
+    count: { one: "1 draft", other: "%{count} drafts" },
+    mark: "Draft",
+    full: "Drafts have no timer and count in no total. Decide an item to make room for one.",
+    none: "No drafts",
+    noneHint: "A save that a full stash has no room for is kept here.",
+    start: "Start wait",
+    startNamed: "Start wait: %{name}",
+    started: "The wait for “%{name}” has started.",
+    discard: "Discard draft: %{name}",
+    discardTitle: "Discard the draft “%{name}”?",
+  },
 };

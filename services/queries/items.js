@@ -8,6 +8,9 @@ export const readItem = (db, { id }) =>
 export const readItems = (db, { ids }) =>
   all(db, `SELECT * FROM items WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
 
+export const readLastAdded = (db) =>
+  one(db, "SELECT id, listId FROM items ORDER BY rowid DESC LIMIT 1");
+
 export const countActive = async (db) => {
   const { count } = await one(
     db,
@@ -25,26 +28,40 @@ const bind = ({ listId = null, limit, offset = 0 }) => ({
   $offset: offset,
 });
 
-const soonestFirst = (state) =>
-  `SELECT * FROM items WHERE state = '${state}' AND ${IN_LIST} ORDER BY dueAt, rowid`;
+const soonestFirst = (state, condition = "true") =>
+  `SELECT * FROM items WHERE state = '${state}' AND ${condition} AND ${IN_LIST}
+   ORDER BY dueAt, rowid`;
 
-export const readWaiting = (db, page) =>
-  all(db, `${soonestFirst("waiting")} ${PAGE}`, bind(page));
+/** One page of two ordered selections, the second after the first. */
+const chained = (first, second) =>
+  `SELECT * FROM (${first} LIMIT $limit + $offset)
+   UNION ALL SELECT * FROM (${second} LIMIT $limit + $offset) ${PAGE}`;
+
+/** Soonest first, after the item with `firstId` if it is waiting. */
+export const readWaiting = (db, { firstId = null, ...page }) =>
+  all(
+    db,
+    chained(
+      `SELECT * FROM items WHERE id = $firstId AND state = 'waiting' AND ${IN_LIST}`,
+      soonestFirst("waiting", "id IS NOT $firstId"),
+    ),
+    { ...bind(page), $firstId: firstId },
+  );
 
 export const readReady = (db, page) =>
   all(db, `${soonestFirst("ready")} ${PAGE}`, bind(page));
 
-/** The Ready tab: items to decide, then buys whose regret prompt is due. */
-export const readReadyAndPrompts = (db, page) =>
+const PROMPTS = `SELECT * FROM items INDEXED BY buysUnanswered
+  WHERE state = 'bought' AND regret IS NULL AND regretAskedAt IS NOT NULL AND ${IN_LIST}
+  ORDER BY regretAskedAt, decidedAt`;
+
+/** The Ready tab: items to decide, then buys whose regret prompt is due, or with `promptsFirst` the reverse. */
+export const readReadyAndPrompts = (db, { promptsFirst, ...page }) =>
   all(
     db,
-    `SELECT * FROM (${soonestFirst("ready")} LIMIT $limit + $offset)
-     UNION ALL
-     SELECT * FROM (
-       SELECT * FROM items INDEXED BY buysUnanswered
-       WHERE state = 'bought' AND regret IS NULL AND regretAskedAt IS NOT NULL AND ${IN_LIST}
-       ORDER BY regretAskedAt, decidedAt LIMIT $limit + $offset)
-     ${PAGE}`,
+    promptsFirst
+      ? chained(PROMPTS, soonestFirst("ready"))
+      : chained(soonestFirst("ready"), PROMPTS),
     bind(page),
   );
 
