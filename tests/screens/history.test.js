@@ -109,7 +109,7 @@ test("the regret prompt comes 14 days after a buy, takes no slot, stays until an
 
   await comeBackAfter(-5 * DAY);
   await choose("Regret");
-  see("Nothing to decide");
+  seeNo("Glad you bought it?");
 
   await relaunch(`/screens/ItemDetail?id=${id}`);
   expect(control("Regret", "radio")).toBeChecked();
