@@ -15,6 +15,7 @@ import useQuery from "../store/useQuery";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Heading from "../ui/Heading";
+import Later from "../ui/Later";
 import Text from "../ui/Text";
 import ScoreCard from "../worthIt/ScoreCard";
 import ItemActions from "./ItemActions";
@@ -57,12 +58,14 @@ const ItemDetailScreen = () => {
       )}
       <Reflection key={item.id} item={item} />
       <ScoreCard item={item} />
-      <ItemActions
+      <Later>
+<ItemActions
         item={item}
         onDecide={decide}
         onDeleted={isFromDecide ? goHome : goBack}
       />
       <ItemFacts item={item} />
+</Later>
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import useArrival from "../ui/useArrival";
 import useHardwareBack from "../ui/useHardwareBack";
 import QuestionScreen from "./QuestionScreen";
 import ScoreResult from "./ScoreResult";
@@ -6,6 +7,7 @@ import useQuestionFlow, { RESULT } from "./useQuestionFlow";
 /** The four questions and their result, or with `change` that one question alone. */
 const QuestionFlow = ({ item, change, onLeave }) => {
   const flow = useQuestionFlow(item, change, onLeave);
+  useArrival(flow.step);
   useHardwareBack(flow.stepBack);
 
   return flow.step === RESULT ? (

@@ -7,7 +7,7 @@ import { t } from "../../utils/i18n";
 import { transact } from "../db/connection";
 import { update } from "../db/rows";
 import clock from "../device/clock";
-import command from "./command";
+import command, { lightCommand } from "./command";
 import { requireItem } from "./items";
 
 /** A last keystroke may arrive after its item was deleted, which is no failure. */
@@ -20,9 +20,9 @@ const writeNote = (db, { now }, id, typed) => {
   );
 };
 
-export const saveNote = command(writeNote);
+export const saveNote = lightCommand(writeNote);
 
-/** Keeps a note that is still being typed. Only its own box shows it, so nothing is synced. */
+/** Keeps a note that is still being typed. Only its own box shows it, so nothing is read again. */
 export const saveNoteSoFar = (id, typed) =>
   transact((db) => writeNote(db, { now: clock.now() }, id, typed));
 

@@ -1,4 +1,8 @@
+import { seedLists } from "../../support/proData.js";
+import { seedDrafts } from "../../support/seedDrafts.js";
 import { LONG_NAME, NOW, SHOPPER } from "../support/tour.mjs";
+
+const CURRENCIES = ["GBP", "JPY", "CHF", "SEK", "PLN"];
 
 export default async (app, stop) => {
   await app.visit();
@@ -16,9 +20,9 @@ export default async (app, stop) => {
     },
   ]);
   await app.visit();
-  await stop("stash");
-  await app.tab("Ready to decide").click();
   await stop("stash-ready");
+  await app.tab("Waiting").click();
+  await stop("stash");
   await app.tab("History").click();
   await stop("stash-history");
 
@@ -34,7 +38,6 @@ export default async (app, stop) => {
   await stop("form");
   await app.button("Save").click();
   await app.button("Not now").click();
-  await app.tab("Waiting").click();
   await app.button(/^Extraordinarily/).click();
   await stop("detail-long");
 
@@ -42,4 +45,23 @@ export default async (app, stop) => {
   await stop("detail");
   await app.button("Delete").click();
   await stop("detail-delete");
+
+  await app.editDatabase((db) => {
+    db.exec("DELETE FROM items WHERE id = 'trainers'");
+    db.exec("UPDATE items SET priceUnseen = 1 WHERE id = 'headphones'");
+    seedDrafts(db, 200);
+    seedLists(
+      db,
+      Object.fromEntries(
+        Array.from({ length: 16 }, (_, index) => [`List ${index + 1}`, 1440]),
+      ),
+    );
+  });
+  await app.seed(CURRENCIES.map((currency) => ({ state: "skipped", currency })));
+  await app.visit();
+  await stop("stash-crowded");
+  await app.button("200 drafts").click();
+  await stop("drafts");
+  await app.visit("/screens/ItemDetail?id=headphones");
+  await stop("detail-unseen-price");
 };
