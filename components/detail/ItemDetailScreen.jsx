@@ -59,13 +59,13 @@ const ItemDetailScreen = () => {
       <Reflection key={item.id} item={item} />
       <ScoreCard item={item} />
       <Later>
-<ItemActions
-        item={item}
-        onDecide={decide}
-        onDeleted={isFromDecide ? goHome : goBack}
-      />
-      <ItemFacts item={item} />
-</Later>
+        <ItemActions
+          item={item}
+          onDecide={decide}
+          onDeleted={isFromDecide ? goHome : goBack}
+        />
+        <ItemFacts item={item} />
+      </Later>
     </Screen>
   );
 };

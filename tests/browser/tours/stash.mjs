@@ -57,7 +57,9 @@ export default async (app, stop) => {
       ),
     );
   });
-  await app.seed(CURRENCIES.map((currency) => ({ state: "skipped", currency })));
+  await app.seed(
+    CURRENCIES.map((currency) => ({ state: "skipped", currency })),
+  );
   await app.visit();
   await stop("stash-crowded");
   await app.button("200 drafts").click();
