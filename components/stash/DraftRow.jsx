@@ -10,7 +10,7 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 
 const start = async ({ id, title }) => {
-  if ((await attempt(startDraft(id)))?.value === "stashed")
+  if (await attempt(startDraft(id)))
     showNotice(t("stash.drafts.started", { name: title }));
 };
 
