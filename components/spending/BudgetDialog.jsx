@@ -1,4 +1,4 @@
-import { Field } from "formik";
+import { useState } from "react";
 import { DEFAULT_BUDGET } from "../../rules/budget";
 import {
   amountSchema,
@@ -13,11 +13,23 @@ import FormDialog from "../inputs/FormDialog";
 import PriceField from "../inputs/PriceField";
 import useOverview from "../store/useOverview";
 import Choices from "../ui/Choices";
+import Note from "../ui/Note";
 
-/** `budget` is the one that applies in `month`, or null. */
-const BudgetDialog = ({ month, budget, onDismiss }) => {
+const consequences = (monthKey, month, taken) => {
+  if (monthKey !== DEFAULT_BUDGET) return [];
+  return [
+    t("spending.budget.reachesPast"),
+    ...(taken.includes(month)
+      ? [t("spending.budget.replacesOwn", { month: monthName(month) })]
+      : []),
+  ];
+};
+
+/** `budget` is the one that applies in `month`, or null. `taken` lists the keys that have one. */
+const BudgetDialog = ({ month, budget, taken, onDismiss }) => {
   const locale = deviceLocale();
   const { currency } = useOverview("settings");
+  const [monthKey, setMonthKey] = useState(budget?.monthKey ?? DEFAULT_BUDGET);
   const scopes = [
     { value: DEFAULT_BUDGET, label: t("spending.budget.everyMonth") },
     {
@@ -29,36 +41,29 @@ const BudgetDialog = ({ month, budget, onDismiss }) => {
   return (
     <FormDialog
       title={t("spending.budget.title")}
-      initialValues={{
-        monthKey: budget?.monthKey ?? DEFAULT_BUDGET,
-        ...toAmountValues(budget ?? { currency }, locale),
-      }}
+      initialValues={toAmountValues(budget ?? { currency }, locale)}
       schema={amountSchema(locale)}
       onSave={(values) =>
-        setBudget(month, {
-          monthKey: values.monthKey,
-          ...readAmount(values, locale),
-        })
+        setBudget(month, { monthKey, ...readAmount(values, locale) })
       }
       removal={
-        budget && {
+        taken.includes(monthKey) && {
           label: t("spending.budget.remove"),
-          onPress: () => removeBudget(budget.monthKey),
+          onPress: () => removeBudget(monthKey),
         }
       }
       onDismiss={onDismiss}
     >
       <PriceField label={t("spending.amount")} />
-      <Field name="monthKey">
-        {({ field, form }) => (
-          <Choices
-            label={t("spending.budget.appliesTo")}
-            options={scopes}
-            value={field.value}
-            onChange={(monthKey) => form.setFieldValue("monthKey", monthKey)}
-          />
-        )}
-      </Field>
+      <Choices
+        label={t("spending.budget.appliesTo")}
+        options={scopes}
+        value={monthKey}
+        onChange={setMonthKey}
+      />
+      {consequences(monthKey, month, taken).map((line) => (
+        <Note key={line}>{line}</Note>
+      ))}
     </FormDialog>
   );
 };

@@ -9,7 +9,10 @@ import Text from "../ui/Text";
 import BudgetBar from "./BudgetBar";
 import BudgetDialog from "./BudgetDialog";
 
-const MonthTotals = ({ month, summary: { spent, kept, budget } }) => {
+const MonthTotals = ({
+  month,
+  summary: { spent, kept, budget, budgetKeys },
+}) => {
   const pro = useOverview("pro");
   const [isEditing, setEditing] = useState(false);
   const unpriced = spent.unpriced + kept.unpriced;
@@ -39,6 +42,7 @@ const MonthTotals = ({ month, summary: { spent, kept, budget } }) => {
         <BudgetDialog
           month={month}
           budget={budget}
+          taken={budgetKeys}
           onDismiss={() => setEditing(false)}
         />
       )}

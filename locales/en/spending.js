@@ -27,6 +27,9 @@ export default {
     appliesTo: "Applies to",
     everyMonth: "Every month",
     oneMonth: "%{month} only",
+    reachesPast:
+      "This also changes past months that have no budget of their own.",
+    replacesOwn: "Saving replaces the budget that %{month} has now.",
     remove: "Remove budget",
   },
   outside: {

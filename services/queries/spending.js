@@ -20,7 +20,10 @@ export const readSpending = async (db, { month, currency }) => {
     all(db, MONTH_ROWS, daysOf(month)),
     all(db, "SELECT * FROM budgets"),
   ]);
-  return summariseSpending(rows, currency, budgetFor(budgets, month));
+  return {
+    ...summariseSpending(rows, currency, budgetFor(budgets, month)),
+    budgetKeys: budgets.map(({ monthKey }) => monthKey),
+  };
 };
 
 export const readOutsidePurchases = (db, { month, limit, offset }) =>

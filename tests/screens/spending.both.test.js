@@ -71,6 +71,23 @@ describe("with Pro", () => {
     expect(spent()).toHaveTextContent("$9.00");
   });
 
+  test("Remove budget removes the one that is chosen, and only that", async () => {
+    const keys = () => rowsOf("budgets").map(({ monthKey }) => monthKey);
+    await open({ budget: 10_000 });
+    await tap("Change budget");
+    see(/also changes past months/);
+    await choose("January 2027 only");
+    seeNo("Remove budget");
+    await tap("Save");
+    expect(keys()).toEqual(["default", "2027-01"]);
+
+    await tap("Change budget");
+    await choose("Every month");
+    see("Saving replaces the budget that January 2027 has now.");
+    await tap("Remove budget");
+    expect(keys()).toEqual(["2027-01"]);
+  });
+
   test("a month's own budget comes before the default", async () => {
     await open({ purchases: [{ date: "2027-01-02" }], budget: 10_000 });
     await tap("Change budget");
