@@ -14,9 +14,11 @@ export const isQuietMinute = (minute, { quietFrom, quietTo }) =>
 export const ringsQuietly = ({ dueAt, cooldownMinutes }, settings) =>
   cooldownMinutes >= DAY_MINUTES && isQuietMinute(localMinute(dueAt), settings);
 
-/** The one time of day for catch-ups: 10:00, or the end of quiet hours that include it. */
+/** The one time of day for catch-ups: 10:00, or when quiet hours end if that is later. */
 export const catchUpMinute = (settings) =>
-  isQuietMinute(CATCH_UP_MINUTE, settings) ? settings.quietTo : CATCH_UP_MINUTE;
+  isQuietMinute(CATCH_UP_MINUTE, settings)
+    ? settings.quietTo
+    : Math.max(CATCH_UP_MINUTE, settings.quietTo);
 
 /** The first catch-up time after an instant, on the device's clock. */
 export const catchUpAfter = (instant, settings) => {

@@ -2,11 +2,15 @@ import moment from "moment";
 import { MINUTE_MS } from "../utils/dates";
 import { lastWeekOf } from "./weekly";
 
-/** iOS keeps 64 pending notifications, and one is the weekly summary's. */
-export const MAX_DUE_REMINDERS = 63;
 export const WEEKLY_ID = "weekly-summary";
 export const WEEKLY_HOUR = 9;
 export const REMINDER_ACTIONS = ["skip", "buy", "wait"];
+
+/** What a tap on a notification leads to: a catch-up opens its first item. */
+export const targetOf = ({ id, dueAt, itemIds }) => ({
+  id: itemIds?.[0] ?? id,
+  dueAt,
+});
 
 /** The next Monday 09:00 on the device's clock. */
 export const nextWeeklyAt = (now) => {

@@ -7,6 +7,7 @@ import useOverview from "../store/useOverview";
 import Row from "../ui/Row";
 import Section from "../ui/Section";
 import SwitchRow from "../ui/SwitchRow";
+import QuietHoursRow from "./QuietHoursRow";
 
 const TOGGLES = {
   notifyDue: "notifications-outline",
@@ -28,6 +29,7 @@ const NotificationSection = () => {
             onChange={(isOn) => attempt(changeSettings({ [key]: isOn }))}
           />
         ))}
+        <QuietHoursRow />
         {openExactAlarmSetting && (
           <Row
             icon="alarm-outline"

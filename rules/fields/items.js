@@ -116,7 +116,6 @@ export const ITEM_FIELDS = {
   searchText: LOCAL,
   sourceKey: LOCAL,
   actedDueAt: LOCAL,
-  caughtUpAt: LOCAL,
 };
 
 export const DRAFT_FIELDS = pickBy(ITEM_FIELDS, "isDrafted");

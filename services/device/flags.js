@@ -7,6 +7,7 @@ const DEFAULTS = {
   onboarded: false,
   theme: "system",
   summarySeenWeek: null,
+  catchUpTimes: [],
   checkedOn: null,
   backupAt: null,
   backupAskedAt: null,

@@ -3,6 +3,7 @@ import { Linking, Platform } from "react-native";
 import {
   nextWeeklyAt,
   REMINDER_ACTIONS,
+  targetOf,
   WEEKLY_HOUR,
   WEEKLY_ID,
 } from "../../rules/reminders";
@@ -13,17 +14,24 @@ import clock from "../device/clock";
 const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 const DUE = "due";
 const SUMMARY = "summary";
+const QUIET = "quiet";
 // The library numbers Sunday as 1.
 const MONDAY = 2;
 
+const isIos = Platform.OS === "ios";
+
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    // Android shows no banner for a silent notification.
-    shouldPlaySound: Platform.OS === "android",
-    shouldSetBadge: true,
-  }),
+  handleNotification: async ({ request }) => {
+    const isLoud = !request.content.data?.isQuiet;
+    return {
+      shouldShowBanner: isLoud,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: isLoud && !isIos,
+      // An open app keeps the badge itself.
+      shouldSetBadge: false,
+    };
+  },
 });
 
 let isPrepared = false;
@@ -31,11 +39,15 @@ let isPrepared = false;
 // Android 13 shows its permission prompt only once a channel exists.
 const prepare = async () => {
   if (isPrepared) return;
-  if (Platform.OS === "android") {
-    const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+  if (!isIos) {
+    const { HIGH, DEFAULT, LOW } = Notifications.AndroidImportance;
     await Notifications.setNotificationChannelAsync(DUE, {
       name: t("notifications.dueChannel"),
       importance: HIGH,
+    });
+    await Notifications.setNotificationChannelAsync(QUIET, {
+      name: t("notifications.quietChannel"),
+      importance: LOW,
     });
     await Notifications.setNotificationChannelAsync(SUMMARY, {
       name: t("notifications.weeklyChannel"),
@@ -64,15 +76,41 @@ const toStatus = ({ status, granted, canAskAgain }) => {
 const toEntry = ({ identifier, content }) => ({
   id: identifier,
   dueAt: content.data?.dueAt,
+  // Monday's names no item, and any other names its own unless it lists several.
+  itemIds:
+    identifier === WEEKLY_ID ? [] : (content.data?.itemIds ?? [identifier]),
 });
 
 const toResponse = ({ actionIdentifier, notification }) => ({
-  ...toEntry(notification.request),
+  ...targetOf(toEntry(notification.request)),
   action: REMINDER_ACTIONS.includes(actionIdentifier) ? actionIdentifier : null,
-  deliveredAt: notification.date * (Platform.OS === "ios" ? 1000 : 1),
+  deliveredAt: notification.date * (isIos ? 1000 : 1),
 });
 
+const schedule = async (
+  identifier,
+  dueAt,
+  { isQuiet, hasButtons, itemIds, ...content },
+  trigger,
+) => {
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: {
+      ...content,
+      data: { dueAt, isQuiet, itemIds },
+      sound: !isQuiet && trigger.channelId === DUE,
+      ...(hasButtons && { categoryIdentifier: DUE }),
+      ...(isQuiet && { interruptionLevel: "passive" }),
+    },
+    trigger: { ...trigger, ...(isQuiet && { channelId: QUIET }) },
+  });
+};
+
 const Notifier = {
+  // iOS keeps 64 pending notifications, and Android refuses an app's 501st alarm.
+  places: isIos ? 64 : 450,
+  hasBadges: isIos,
+
   permission: async () => toStatus(await Notifications.getPermissionsAsync()),
   requestPermission: async () => {
     await prepare();
@@ -80,40 +118,30 @@ const Notifier = {
   },
   openSettings: () => Linking.openSettings(),
 
-  schedule: async (itemId, dueAt, content) => {
+  schedule: async (id, dueAt, content) => {
     await prepare();
     // iOS drops the milliseconds, and rejects a time that is then not in the future.
     const seconds = Math.ceil(
       Math.max(Date.parse(dueAt), clock.now() + 1000) / 1000,
     );
-    await Notifications.scheduleNotificationAsync({
-      identifier: itemId,
-      content: {
-        ...content,
-        data: { dueAt },
-        categoryIdentifier: DUE,
-        sound: true,
-      },
-      trigger: { type: DATE, date: seconds * 1000, channelId: DUE },
+    return schedule(id, dueAt, content, {
+      type: DATE,
+      date: seconds * 1000,
+      channelId: DUE,
     });
   },
+
   scheduleWeekly: async (content) => {
     await prepare();
-    await Notifications.scheduleNotificationAsync({
-      identifier: WEEKLY_ID,
-      content: {
-        ...content,
-        data: { dueAt: toIso(nextWeeklyAt(clock.now())) },
-      },
-      trigger: {
-        type: WEEKLY,
-        weekday: MONDAY,
-        hour: WEEKLY_HOUR,
-        minute: 0,
-        channelId: SUMMARY,
-      },
+    return schedule(WEEKLY_ID, toIso(nextWeeklyAt(clock.now())), content, {
+      type: WEEKLY,
+      weekday: MONDAY,
+      hour: WEEKLY_HOUR,
+      minute: 0,
+      channelId: SUMMARY,
     });
   },
+
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(toEntry),
@@ -125,7 +153,7 @@ const Notifier = {
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   setBadge: async (count) => {
     // Android's badge follows the tray by itself, and setting zero would clear an unread summary.
-    if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
+    if (isIos) await Notifications.setBadgeCountAsync(count);
   },
 
   /** Calls `listener` with the tap that launched the app, if any, and with each later one. */

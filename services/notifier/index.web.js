@@ -15,6 +15,7 @@ const show = (entry) => {
   const notification = new Notification(entry.title, {
     body: entry.body,
     tag: entry.id,
+    silent: entry.isQuiet,
   });
   notification.onclick = () => {
     window.focus();

@@ -1,4 +1,4 @@
-import { nextWeeklyAt, WEEKLY_ID } from "../../rules/reminders";
+import { nextWeeklyAt, targetOf, WEEKLY_ID } from "../../rules/reminders";
 import { toIso } from "../../utils/dates";
 import clock from "../device/clock";
 
@@ -12,13 +12,15 @@ export const createLocalNotifier = () => {
   const notifier = {
     status: "granted",
     badge: 0,
+    places: 450,
+    hasBadges: true,
 
     permission: async () => notifier.status,
     requestPermission: async () => notifier.status,
     openSettings: null,
 
     schedule: async (id, dueAt, content) => {
-      scheduled.set(id, { id, dueAt, ...content });
+      scheduled.set(id, { ...content, id, dueAt });
     },
     scheduleWeekly: (content) =>
       notifier.schedule(WEEKLY_ID, toIso(nextWeeklyAt(clock.now())), content),
@@ -53,16 +55,20 @@ export const createLocalNotifier = () => {
         scheduled.delete(entry.id);
         shown.set(entry.id, entry);
         if (entry.id === WEEKLY_ID) {
-          notifier.scheduleWeekly({ title: entry.title, body: entry.body });
+          notifier.scheduleWeekly(entry);
         }
       }
       return due;
     },
 
     /** Taps an entry, or one of its buttons. With the app closed, the tap waits for its launch. */
-    press: ({ id, dueAt }, action = null) => {
-      shown.delete(id);
-      const response = { id, dueAt, action, deliveredAt: Date.parse(dueAt) };
+    press: (entry, action = null) => {
+      shown.delete(entry.id);
+      const response = {
+        ...targetOf(entry),
+        action,
+        deliveredAt: Date.parse(entry.dueAt),
+      };
       if (listener) listener(response);
       else unheard = response;
     },

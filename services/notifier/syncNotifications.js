@@ -1,115 +1,113 @@
+import isEqual from "lodash/isEqual";
 import keyBy from "lodash/keyBy";
+import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 import {
-  MAX_DUE_REMINDERS,
-  mayWeeklyBeLate,
-  nextWeeklyAt,
-  WEEKLY_ID,
-} from "../../rules/reminders";
-import { t } from "../../utils/i18n";
-import clock from "../device/clock";
+  isCatchUp,
+  isOnItsWay,
+  planNotifications,
+  stillHolds,
+} from "../../rules/notificationPlan";
+import { mayWeeklyBeLate, WEEKLY_ID } from "../../rules/reminders";
 import { read } from "../db/connection";
-import { priceLabel } from "../wording/format";
-import { readItems, readWaiting } from "../queries/items";
+import clock from "../device/clock";
+import { flagStore, setFlags } from "../device/flags";
+import { readItems } from "../queries/items";
+import { readToRemind } from "../queries/reminders";
 import Notifier from ".";
+import { contentOf } from "./content";
 
 /** `status` is "granted", "denied", "undetermined", "unavailable", or null until known. */
 export const permissionStore = createStore(() => ({ status: null }));
 
-// What this run of the app last handed to the system, by id.
+// What this run of the app last handed to the system, by id. A force stop clears Android's alarms
+// but not its list of them, so each launch sets them anew.
 const armed = new Map();
 
-/** A force stop clears Android's alarms but not its list of them, so each launch sets them anew. */
 export const forgetArmed = () => armed.clear();
 
-const dueContent = (item, badge) => ({
-  title: t("notifications.dueTitle"),
-  body: t(
-    item.priceMinor === null
-      ? "notifications.dueBodyNoPrice"
-      : "notifications.dueBody",
-    {
-      name: item.title,
-      price: priceLabel(item),
-    },
-  ),
-  badge,
+// Each decision moves every badge number. They matter only with the app away, so they wait for that.
+const signatureOf = ({ badge, items, ...entry }) => ({
+  ...entry,
+  items: items.map(({ state, ...item }) => item),
+  ...(Notifier.hasBadges &&
+    AppState.currentState === "background" && { badge }),
 });
 
-const isItem = ({ id }) => id !== WEEKLY_ID;
-
-const syncDue = async (isOn, readyCount, pending, delivered) => {
-  const [soonest, named] = await read((db) =>
-    Promise.all([
-      readWaiting(db, { limit: isOn ? MAX_DUE_REMINDERS : 0 }),
-      readItems(db, { ids: [...pending, ...delivered].map(({ id }) => id) }),
-    ]),
-  );
-  const items = keyBy(named, "id");
-  const isCurrent = ({ id, dueAt }) =>
-    items[id]?.dueAt === dueAt && !items[id].decidedAt;
-
-  // The app can see an item turn ready a moment before the system delivers its reminder.
-  const late = pending.filter(
-    (entry) => isOn && isCurrent(entry) && items[entry.id].state === "ready",
-  );
-  const wanted = soonest.slice(0, MAX_DUE_REMINDERS - late.length);
-  const keep = keyBy([...late, ...wanted], "id");
-
-  for (const { id } of pending.filter((entry) => !keep[entry.id])) {
-    await Notifier.cancel(id);
-    armed.delete(id);
+const arm = async (entry, pending, now) => {
+  const last = armed.get(entry.id);
+  if (pending && last && isEqual(signatureOf(last), signatureOf(entry))) return;
+  if (entry.id !== WEEKLY_ID) {
+    await Notifier.schedule(entry.id, entry.dueAt, contentOf(entry));
+  } else if (pending && mayWeeklyBeLate(Date.parse(pending.dueAt), now)) {
+    return;
+  } else {
+    await Notifier.scheduleWeekly(contentOf(entry));
   }
-  for (const { id } of delivered.filter((entry) => !isCurrent(entry))) {
-    await Notifier.dismiss(id);
-  }
-  for (const [index, item] of wanted.entries()) {
-    // Each reminder carries the ready count that it brings, for when the app is closed.
-    const content = dueContent(item, readyCount + index + 1);
-    const signature = JSON.stringify([item.dueAt, content]);
-    if (
-      armed.get(item.id) === signature &&
-      pending.some(({ id }) => id === item.id)
-    )
-      continue;
-    await Notifier.schedule(item.id, item.dueAt, content);
-    armed.set(item.id, signature);
-  }
+  armed.set(entry.id, entry);
 };
 
-const syncWeekly = async (isOn, pending) => {
-  if (!isOn) return pending && Notifier.cancel(WEEKLY_ID);
-  // This instant moves with travel and with a changed clock, which Android's alarm does not.
-  const now = clock.now();
-  const at = nextWeeklyAt(now);
-  if (pending && armed.get(WEEKLY_ID) === at) return;
-  if (pending && mayWeeklyBeLate(Date.parse(pending.dueAt), now)) return;
-  await Notifier.scheduleWeekly({
-    title: t("notifications.weeklyTitle"),
-    body: t("notifications.weeklyBody"),
-  });
-  armed.set(WEEKLY_ID, at);
+const lastCatchUp = (now) =>
+  Math.max(
+    0,
+    ...flagStore.getState().catchUpTimes.filter((time) => time <= now),
+  );
+
+const recordCatchUps = (plan, now) => {
+  const coming = plan.filter(isCatchUp).map(({ dueAt }) => Date.parse(dueAt));
+  const catchUpTimes = [lastCatchUp(now), ...coming].filter(Boolean);
+  if (!isEqual(catchUpTimes, flagStore.getState().catchUpTimes))
+    return setFlags({ catchUpTimes });
 };
 
 export const syncNotifications = async ({ settings, counts }) => {
   const status = await Notifier.permission();
   if (status !== permissionStore.getState().status)
     permissionStore.setState({ status });
-  const allowed = status === "granted";
+  const places = status === "granted" ? Notifier.places : 0;
+
   const [pending, delivered] = await Promise.all([
     Notifier.pending(),
     Notifier.delivered(),
   ]);
+  const now = clock.now();
+  const passed = pending.filter(({ dueAt }) => Date.parse(dueAt) <= now);
+  const [items, named] = await read((db) =>
+    Promise.all([
+      readToRemind(db, { now, limit: places }),
+      readItems(db, {
+        ids: [...passed, ...delivered].flatMap(({ itemIds }) => itemIds),
+      }),
+    ]),
+  );
+  const itemsById = keyBy([...items, ...named], "id");
 
-  await syncDue(
-    allowed && settings.notifyDue,
-    counts.ready,
-    pending.filter(isItem),
-    delivered.filter(isItem),
+  const late = pending.filter(
+    (entry) =>
+      places > 0 &&
+      settings.notifyDue &&
+      entry.id !== WEEKLY_ID &&
+      isOnItsWay(entry, itemsById, now),
   );
-  await syncWeekly(
-    allowed && settings.notifyWeekly && settings.onboarded,
-    pending.find(({ id }) => id === WEEKLY_ID),
-  );
+  const plan = planNotifications({
+    items,
+    settings,
+    now,
+    readyCount: counts.ready,
+    caughtUpAt: lastCatchUp(now),
+    places: places - late.length,
+  });
+
+  const wanted = keyBy([...late, ...plan], "id");
+  for (const { id } of pending.filter((entry) => !wanted[entry.id])) {
+    await Notifier.cancel(id);
+    armed.delete(id);
+  }
+  for (const entry of delivered) {
+    if (!stillHolds(entry, itemsById)) await Notifier.dismiss(entry.id);
+  }
+  const pendingById = keyBy(pending, "id");
+  for (const entry of plan) await arm(entry, pendingById[entry.id], now);
+  await recordCatchUps(plan, now);
   await Notifier.setBadge(counts.ready);
 };

@@ -37,6 +37,7 @@ export const wait = async (ms = 600) => {
 };
 
 export const launch = async (initialUrl = "/") => {
+  AppState.currentState = "active";
   renderRouter("./app", { initialUrl });
   await settle();
   await wait();
@@ -58,8 +59,11 @@ AppState.addEventListener = (_, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 };
 
-const setAppState = (state) =>
-  act(async () => appStateListeners.forEach((listener) => listener(state)));
+export const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    appStateListeners.forEach((listener) => listener(state));
+  });
 
 /** Leaves the app in the background for `ms`, then returns to it. */
 export const comeBackAfter = async (ms) => {

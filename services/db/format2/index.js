@@ -23,7 +23,6 @@ const NEW_COLUMNS = {
     "boughtLaterAt TEXT",
     "firstAnswers TEXT CHECK (firstAnswers IS NULL OR json_valid(firstAnswers))",
     "noteWrittenAt TEXT",
-    "caughtUpAt TEXT",
   ],
   drafts: PURCHASE,
   settings: [

@@ -6,15 +6,15 @@ export const system = {};
 export const resetSystem = () =>
   Object.assign(system, {
     permission: { status: "granted", granted: true, canAskAgain: true },
-    channels: system.channels ?? new Set(),
-    categories: system.categories ?? new Map(),
+    channels: new Map(),
+    categories: new Map(),
     scheduled: new Map(),
     presented: [],
     badge: 0,
     lastResponse: null,
   });
 
-const IOS_LIMIT = 64;
+const LIMIT = Platform.OS === "ios" ? 64 : 500;
 
 export const scheduler = {
   async scheduleNotificationAsync(identifier, content, trigger) {
@@ -34,8 +34,8 @@ export const scheduler = {
       throw new Error("time interval must be greater than 0");
     }
     system.scheduled.set(identifier, { identifier, content, trigger });
-    if (system.scheduled.size > IOS_LIMIT)
-      throw new Error("iOS would drop a notification");
+    if (system.scheduled.size > LIMIT)
+      throw new Error("The system would drop a notification");
     return identifier;
   },
   cancelScheduledNotificationAsync: async (identifier) =>
@@ -70,7 +70,8 @@ export const categories = {
 };
 
 export const channels = {
-  setNotificationChannelAsync: async (id) => void system.channels.add(id),
+  setNotificationChannelAsync: async (id, channel) =>
+    void system.channels.set(id, channel),
 };
 
 export const emitter = {
@@ -84,8 +85,10 @@ export const emitter = {
 
 export const handler = {
   setNotificationHandler({ handleNotification }) {
-    handler.showsBanner = async () => {
-      const { shouldShowBanner, shouldPlaySound } = await handleNotification();
+    handler.showsBanner = async (request) => {
+      const { shouldShowBanner, shouldPlaySound } = await handleNotification({
+        request,
+      });
       return shouldShowBanner && (Platform.OS === "ios" || shouldPlaySound);
     };
   },
