@@ -4,6 +4,7 @@ import { SETTINGS_FIELDS } from "../../rules/fields/settings";
 import { totalOf } from "../../rules/totals";
 import { localDay } from "../../utils/dates";
 import { all, one } from "../db/rows";
+import { readFates } from "./goal";
 import { readUndos } from "./undos";
 
 export const readSettings = (db) =>
@@ -55,6 +56,7 @@ export const readOverview = async (db, { now, pro }) => {
 
   return {
     ...agenda,
+    ...(await readFates(db, settings)),
     today: localDay(now),
     pro,
     settings,

@@ -78,7 +78,9 @@ export const control = (name, role = "button") =>
 
 /** Presses a control with no pause after it, as half of a double tap. */
 export const tapFast = async (name, role) => {
-  fireEvent.press(control(name, role));
+  const target = control(name, role);
+  fireEvent(target, "touchStart");
+  fireEvent.press(target);
   await settle();
 };
 
