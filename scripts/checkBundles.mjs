@@ -26,9 +26,9 @@ for (const platform of ["ios", "android"]) {
   );
   assert.deepEqual(
     readJson(`${bundle}.map`).sources.filter((path) =>
-      /material-symbols|createLocalStore/.test(path),
+      /material-symbols|MaterialCommunityIcons|createLocalStore/.test(path),
     ),
     [],
-    `The ${platform} bundle holds the Material Symbols font or the test store`,
+    `The ${platform} bundle holds an unused icon font or the test store`,
   );
 }
