@@ -1,22 +1,24 @@
 // Random sequences of commands on real SQLite, checked after every step against a plain model.
 import fc from "fast-check";
-import { randomUUID } from "node:crypto";
-import clock from "../../services/device/clock";
+import { isCatchUp } from "../../rules/notificationPlan";
+import { saveNote } from "../../services/commands/answers";
 import {
   decideItem,
   extendWait,
+  markBoughtLater,
   undoDecision,
 } from "../../services/commands/decisions";
+import { editGoal, setGoal } from "../../services/commands/goal";
 import { deleteItem, editItem, stashItem } from "../../services/commands/items";
-import { closeDatabase } from "../../services/db/connection";
 import { overviewStore } from "../../services/sync/live";
 import Notifier from "../../services/notifier";
-import { forgetArmed } from "../../services/notifier/syncNotifications";
 import { sync, syncEffects } from "../../services/sync";
-import { rowsOf } from "../support/data";
+import { itemById, rowsOf } from "../support/data";
 import { resetNotifier } from "../support/doubles/notifier";
 import { sqlite } from "../support/doubles/sqlite";
-import { DAY, HOUR, MINUTE, START } from "../support/time";
+import { endProcess } from "../support/process";
+import { isBoughtLater, skipsForGoal } from "../support/recount";
+import { DAY, HOUR, latency, MINUTE, START } from "../support/time";
 
 // Drawing the widget would take most of this test's time, and it has tests of its own.
 jest.mock("../../services/widget", () => ({ syncWidget: async () => {} }));
@@ -24,15 +26,19 @@ jest.mock("../../services/widget", () => ({ syncWidget: async () => {} }));
 const isOpen = ({ state }) => state === "waiting" || state === "ready";
 const isFull = (model) => model.items.filter(isOpen).length >= 5;
 
+const skipNear = ({ items }, picked) =>
+  [picked, ...items].find(({ state }) => state === "skipped");
+
 const STEPS = {
-  async stash(model, _, { priceMinor, currency, days }) {
+  async stash(model, _, { priceMinor, currency, days, linkedToId = null }) {
     const { categories, lists } = overviewStore.getState();
-    const id = randomUUID();
+    const id = `item-${model.made++}`;
     const outcome = await stashItem({
       id,
       title: "Thing",
       priceMinor,
       currency,
+      linkedToId,
       imageUri: null,
       sourceUrl: null,
       categoryId: categories[0].id,
@@ -45,6 +51,7 @@ const STEPS = {
       id,
       priceMinor,
       currency,
+      linkedToId,
       state: "waiting",
       stashed: model.now,
       due: model.now + days * DAY,
@@ -70,35 +77,78 @@ const STEPS = {
       due: item.stashed + Math.ceil(length / MINUTE) * MINUTE,
     });
   },
-  async decide(model, item, { outcome }) {
-    await decideItem(item.id, outcome);
-    if (isOpen(item))
+  again(model, picked, values) {
+    const skip = skipNear(model, picked);
+    return skip && STEPS.stash(model, null, { ...values, linkedToId: skip.id });
+  },
+  // A hurried decision: tapped twice, as the app comes forward or a note saves, on a slow disk.
+  async decide(model, picked, { outcome, overlap }) {
+    const item =
+      isOpen(picked) || !overlap
+        ? picked
+        : (model.items.find(isOpen) ?? picked);
+    const others = {
+      sync,
+      note: () => saveNote(item.id, "Hm"),
+      twice: () => decideItem(item.id, "bought"),
+    };
+    latency.maxMs = overlap ? 3 : 0;
+    await Promise.all([decideItem(item.id, outcome), others[overlap]?.()]);
+    await syncEffects();
+    latency.maxMs = 0;
+    if (isOpen(item)) {
+      const at = Date.parse(itemById(item.id).decidedAt);
+      expect(at >= model.now && at <= Date.now()).toBe(true);
       Object.assign(item, {
         state: outcome,
-        undo: { to: item.state, at: model.now },
+        decidedAt: at,
+        undo: { to: item.state, at },
       });
+    }
+    model.now = Date.now();
+    await sync();
   },
   async undo(model, picked) {
     const item = model.items.find(({ undo }) => undo) ?? picked;
-    await undoDecision(item.id);
-    if (item.undo) Object.assign(item, { state: item.undo.to, undo: null });
+    await Promise.all([undoDecision(item.id), undoDecision(item.id), sync()]);
+    if (item.undo)
+      Object.assign(item, { state: item.undo.to, undo: null, markedAt: null });
+  },
+  async mark(model, picked) {
+    const item = skipNear(model, picked) ?? picked;
+    await markBoughtLater(item.id, !item.markedAt);
+    if (item.state === "skipped")
+      item.markedAt = item.markedAt ? null : model.now;
+  },
+  async goal(model, _, { priceMinor, currency, days }) {
+    const goal = priceMinor
+      ? { name: "Lisbon", amountMinor: priceMinor, currency }
+      : null;
+    const isEdit = goal && model.goal && days === 1;
+    await (isEdit ? editGoal : setGoal)(goal);
+    model.goal = goal && {
+      currency,
+      setAt: isEdit ? model.goal.setAt : model.now,
+    };
   },
   async delete(model, item) {
     await deleteItem(item.id);
     model.items.splice(model.items.indexOf(item), 1);
+    for (const other of model.items) {
+      if (other.linkedToId === item.id) other.linkedToId = item.linkedToId;
+    }
   },
   async clock(model, _, { jump }) {
-    model.now += jump;
+    jest.setSystemTime((model.now += jump));
     Notifier.fireDue();
     await sync();
   },
   async relaunch() {
-    await closeDatabase();
-    forgetArmed();
+    await endProcess();
     await sync();
   },
 };
-const NEEDS_NO_ITEM = ["stash", "clock", "relaunch"];
+const NEEDS_NO_ITEM = ["stash", "goal", "clock", "relaunch"];
 
 const settleModel = (model) => {
   for (const item of model.items) {
@@ -109,23 +159,38 @@ const settleModel = (model) => {
   }
 };
 
+const sumIn = (items, code) =>
+  items.reduce(
+    (sum, item) => sum + (item.currency === code ? item.priceMinor : 0),
+    0,
+  );
+const recount = (items) => [
+  sumIn(items, "USD"),
+  sumIn(items, "EUR"),
+  items.length,
+];
+const shown = ({ minor, others, count }) => [
+  minor,
+  others[0]?.minor ?? 0,
+  count,
+];
+
 const check = async (model) => {
-  const { kept, counts, undos } = overviewStore.getState();
+  const { kept, boughtLater, goal, counts, undos } = overviewStore.getState();
   const having = (wanted) =>
     model.items.filter(({ state }) => state === wanted);
-  const keptIn = (code) =>
-    having("skipped").reduce(
-      (sum, item) => sum + (item.currency === code ? item.priceMinor : 0),
-      0,
-    );
+  const later = model.items.filter((item) => isBoughtLater(model.items, item));
   const stamp = (id, due) => `${id} ${new Date(due).toISOString()}`;
 
   expect({
     items: rowsOf("items").map(
       ({ id, state, dueAt }) => `${stamp(id, dueAt)} ${state}`,
     ),
-    kept: [kept.minor, kept.others[0]?.minor ?? 0],
+    kept: shown(kept),
+    boughtLater: shown(boughtLater),
+    goal: goal && goal.keptMinor,
     reminders: (await Notifier.pending())
+      .filter((entry) => !isCatchUp(entry))
       .map(({ id, dueAt }) => stamp(id, dueAt))
       .sort(),
     undos: undos.map(({ itemId }) => itemId).sort(),
@@ -134,7 +199,11 @@ const check = async (model) => {
     items: model.items.map(
       ({ id, state, due }) => `${stamp(id, due)} ${state}`,
     ),
-    kept: [keptIn("USD"), keptIn("EUR")],
+    kept: recount(having("skipped")),
+    boughtLater: recount(later),
+    goal:
+      model.goal &&
+      sumIn(skipsForGoal(model.items, model.goal), model.goal.currency),
     reminders: having("waiting")
       .map(({ id, due }) => stamp(id, due))
       .sort(),
@@ -153,7 +222,8 @@ const step = fc.record({
     "stash",
     "stash",
     "stash",
-    "stash",
+    "again",
+    "decide",
     "decide",
     "decide",
   ),
@@ -161,7 +231,8 @@ const step = fc.record({
   priceMinor: fc.option(fc.nat(99_999)),
   currency: fc.constantFrom("USD", "USD", "EUR"),
   days: fc.constantFrom(1, 7),
-  outcome: fc.constantFrom("skipped", "bought"),
+  outcome: fc.constantFrom("skipped", "skipped", "bought"),
+  overlap: fc.constantFrom(null, "sync", "note", "twice"),
   jump: fc.constantFrom(
     1,
     4000,
@@ -175,20 +246,28 @@ const step = fc.record({
   ),
 });
 
-test("money kept, the free limit, Undo and the reminders hold through random sequences", async () => {
-  let model = { now: START };
-  const now = jest.spyOn(clock, "now").mockImplementation(() => model.now);
+test("money kept, links, marks, the goal, the free limit, Undo and the reminders hold through random sequences", async () => {
   await sync();
 
   await fc.assert(
     fc.asyncProperty(
       fc.array(step, { minLength: 6, maxLength: 24, size: "max" }),
       async (steps) => {
-        model = { now: START, items: [] };
+        jest.setSystemTime(START);
+        const model = {
+          now: START,
+          items: [],
+          made: 0,
+          goal: { currency: "USD", setAt: START },
+        };
         sqlite.handle.exec("DELETE FROM items; DELETE FROM drafts");
         sqlite.log.length = 0;
         resetNotifier();
-        await sync();
+        await setGoal({
+          name: "Lisbon",
+          amountMinor: 120_000,
+          currency: "USD",
+        });
 
         for (const { name, target, ...values } of steps) {
           const item = model.items[target % model.items.length];
@@ -202,5 +281,4 @@ test("money kept, the free limit, Undo and the reminders hold through random seq
     ),
     { seed: 2027, numRuns: process.env.FULL_TESTS ? 1000 : 60 },
   );
-  now.mockRestore();
 }, 600_000);
