@@ -1,93 +1,53 @@
-import { randomUUID } from "expo-crypto";
-import { router } from "expo-router";
-import { useRef, useState } from "react";
-import { otherCategory } from "../../rules/categories";
-import { toItemFields } from "../../rules/forms/item";
-import { stashItem } from "../../services/commands/items";
-import { read } from "../../services/db/connection";
-import { deviceLocale } from "../../services/device/locale";
-import { findByLink } from "../../services/queries/items";
+import { useState } from "react";
 import { t } from "../../utils/i18n";
 import { openPaywall } from "../shell/routes";
-import { attempt } from "../store/notices";
-import useOverview from "../store/useOverview";
-import DuplicateDialog from "./DuplicateDialog";
+import { followSave } from "./followSave";
 import ItemForm from "./ItemForm";
+import KeptDraft from "./KeptDraft";
+import useItemForm from "./useItemForm";
+import useNewItem from "./useNewItem";
+import useStash from "./useStash";
 
-const useBlankItem = () => {
-  const { currency, defaultCooldownMinutes } = useOverview("settings");
-  return {
-    title: "",
-    priceMinor: null,
-    currency,
-    imageUri: null,
-    sourceUrl: null,
-    categoryId: otherCategory(useOverview("categories")).id,
-    listId: useOverview("lists").find(({ isDefault }) => isDefault).id,
-    cooldownMinutes: defaultCooldownMinutes,
-  };
-};
+const AddForm = ({ start, refused, onRefused }) => {
+  const { item } = useNewItem(start);
+  const editor = useItemForm({ item });
+  const { stash, dialog } = useStash(item);
 
-/** `share` is what `readShare` gave. `onDraft` replaces the usual answer to a full stash. */
-const AddItem = ({ draftId, share, onDraft, children }) => {
-  const blank = useBlankItem();
-  const drafts = useOverview("drafts");
-  const [item] = useState(
-    () =>
-      drafts.find(({ id }) => id === draftId) ?? {
-        ...blank,
-        ...share?.fields,
-        id: randomUUID(),
-      },
-  );
-  const [twin, setTwin] = useState(null);
-  const form = useRef(null);
-  const acceptedLink = useRef(null);
-
-  const stash = async (values, { resetForm }) => {
-    const fields = { ...toItemFields(values, deviceLocale()), id: item.id };
-    const url = fields.sourceUrl;
-    if (url && url !== acceptedLink.current) {
-      const found = await read((db) => findByLink(db, { url }));
-      if (found) return setTwin({ ...found, url });
-    }
-    const outcome = await stashItem(fields);
-    // Stashed or kept as a draft, nothing in the form is unsaved now.
-    resetForm({ values, isSubmitting: true });
-    if (outcome === "stashed") {
-      router.replace({
-        pathname: "/screens/WorthIt",
-        // A share may have opened over another form, so its questions lead back there.
-        params: { id: item.id, ...(!share && { justSaved: "1" }) },
-      });
-    } else if (onDraft) onDraft();
-    else openPaywall("limit");
-    return outcome;
-  };
-
-  const saveAnyway = () => {
-    acceptedLink.current = twin.url;
-    setTwin(null);
-    form.current.submitForm();
+  const write = async (fields) => {
+    const saved = await stash(fields);
+    if (saved?.outcome === "draft") {
+      onRefused({ id: saved.id, title: fields.title });
+      openPaywall("limit");
+    } else if (saved) followSave(saved, { justSaved: "1" });
+    return saved?.id;
   };
 
   return (
     <ItemForm
       title={t("form.addTitle")}
-      item={item}
-      share={share}
-      formRef={form}
-      onSubmit={(...args) => attempt(stash(...args))}
+      editor={editor}
+      onSave={() => editor.submit(write)}
     >
-      {children}
-      {twin && (
-        <DuplicateDialog
-          twin={twin}
-          onConfirm={saveAnyway}
-          onDismiss={() => setTwin(null)}
-        />
-      )}
+      {refused && <KeptDraft draft={refused} isInUse={editor.form.dirty} />}
+      {dialog}
     </ItemForm>
+  );
+};
+
+/**
+ * Adds an item, from `start` (see `useNewItem`). A save that the limit keeps as a draft leaves a
+ * fresh form, so that the next thing typed can't replace it.
+ */
+const AddItem = (start) => {
+  const [refusals, setRefusals] = useState([]);
+  const refused = refusals.at(-1);
+  return (
+    <AddForm
+      key={refusals.length}
+      start={refused ? { listId: start.listId } : start}
+      refused={refused}
+      onRefused={(draft) => setRefusals([...refusals, draft])}
+    />
   );
 };
 

@@ -1,18 +1,37 @@
 import { shortDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import ConfirmDialog from "../ui/ConfirmDialog";
+import Button from "../ui/Button";
+import Dialog from "../ui/Dialog";
 
-const DuplicateDialog = ({ twin, ...props }) => {
-  const kind = twin.state === "skipped" ? "skipped" : "stashed";
+/** Asks whether a link is the same thing as its `twin`. The answer is "same", "another" or null. */
+const DuplicateDialog = ({ twin: { kind, record }, onAnswer }) => {
+  const day = record.decidedOn ?? record.stashedOn;
   return (
-    <ConfirmDialog
+    <Dialog
       title={t(`form.duplicate.${kind}.title`)}
       message={t(`form.duplicate.${kind}.message`, {
-        name: twin.title,
-        day: shortDay(twin.decidedOn ?? twin.stashedOn),
+        name: record.title,
+        day: day && shortDay(day),
       })}
-      confirmLabel={t("form.duplicate.saveAnyway")}
-      {...props}
+      onDismiss={() => onAnswer(null)}
+      actions={
+        <>
+          <Button
+            kind="text"
+            label={t("common.cancel")}
+            onPress={() => onAnswer(null)}
+          />
+          <Button
+            kind="outline"
+            label={t("form.duplicate.another")}
+            onPress={() => onAnswer("another")}
+          />
+          <Button
+            label={t("form.duplicate.same")}
+            onPress={() => onAnswer("same")}
+          />
+        </>
+      }
     />
   );
 };

@@ -1,63 +1,77 @@
-import { Formik } from "formik";
-import { useMemo, useRef, useState } from "react";
-import { itemSchema, toFormValues } from "../../rules/forms/item";
-import { deviceLocale } from "../../services/device/locale";
+import { FormikProvider } from "formik";
 import { t } from "../../utils/i18n";
+import CategoryField from "../inputs/CategoryField";
+import PriceField from "../inputs/PriceField";
+import WaitField from "../inputs/WaitField";
+import LeaveGuard from "../shell/LeaveGuard";
 import Screen from "../shell/Screen";
 import Button from "../ui/Button";
-import ItemFields from "./ItemFields";
-import LeaveGuard from "../shell/LeaveGuard";
-import useAutofill from "./useAutofill";
+import FormField from "../ui/FormField";
+import Later from "../ui/Later";
+import useIsCramped from "../ui/useIsCramped";
+import useIsKeyboardOpen from "../ui/useIsKeyboardOpen";
+import LinkField from "./LinkField";
+import ListField from "./ListField";
+import PhotoField from "./PhotoField";
+import PriceChoices from "./PriceChoices";
+import ProWaitsOffer from "./ProWaitsOffer";
+import ReadStatus from "./ReadStatus";
+import SaveNote from "./SaveNote";
+import WaitHint from "./WaitHint";
 
-/** The form screen for a new item, a `share`, a draft or a stashed one. `children` go above the fields. */
-const ItemForm = ({ title, item, share, formRef, onSubmit, children }) => {
-  const locale = deviceLocale();
-  const [initialValues] = useState(() => toFormValues(item, locale));
-  const schema = useMemo(() => itemSchema(locale), [locale]);
-  const scroller = useRef(null);
-  const autofill = useAutofill({ item, formRef, share });
-
-  const save = async ({ submitForm, validateForm }) => {
-    const { customDays, ...errorsAbove } = await validateForm();
-    if (Object.keys(errorsAbove).length > 0)
-      scroller.current.scrollTo({ y: 0 });
-    else if (customDays) scroller.current.scrollToEnd();
-    await submitForm();
-  };
+/**
+ * The full-screen form of an `editor` (see `useItemForm`). A decided item shows only what can still
+ * be corrected. `children` go above the fields.
+ */
+const ItemForm = ({ title, editor, onSave, children }) => {
+  const { form, item, scrollRef, cursorProps } = editor;
+  const isOpen = !item.decidedAt;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const isTight = useIsCramped() || isKeyboardOpen;
+  const hint = isOpen && <WaitHint editor={editor} />;
 
   return (
-    <Formik
-      innerRef={formRef}
-      initialValues={initialValues}
-      // What came with a share is checked at once, like something typed.
-      initialTouched={share && { link: true, title: Boolean(item.title) }}
-      validateOnMount={Boolean(share)}
-      validationSchema={schema}
-      onSubmit={(...args) => autofill.trackSave(onSubmit(...args))}
-    >
-      {(form) => (
-        <Screen
-          title={title}
-          leave="close"
-          scrollRef={scroller}
-          footer={
+    <FormikProvider value={form}>
+      <Screen
+        title={title}
+        leave="close"
+        scrollRef={scrollRef}
+        footer={
+          <>
+            {!isTight && hint}
+            <SaveNote editor={editor} />
             <Button
               label={t("common.save")}
               locked={form.isSubmitting}
-              onPress={() => save(form)}
+              onPress={onSave}
             />
-          }
-        >
-          {children}
-          <ItemFields
-            item={item}
-            autofill={autofill}
-            compact={Boolean(share)}
-          />
-          <LeaveGuard />
-        </Screen>
-      )}
-    </Formik>
+          </>
+        }
+      >
+        {children}
+        {isOpen && <LinkField editor={editor} />}
+        <ReadStatus editor={editor} />
+        <FormField
+          name="title"
+          label={t("form.name")}
+          {...cursorProps("title")}
+        />
+        <PriceField
+          placeholder={t("form.optional")}
+          {...cursorProps("price")}
+        />
+        <PriceChoices editor={editor} />
+        {isTight && hint}
+        {isOpen && <ListField />}
+        {isOpen && <WaitField withShort />}
+        <Later>
+          <CategoryField />
+          {isOpen && <PhotoField editor={editor} />}
+          {isOpen && <ProWaitsOffer />}
+        </Later>
+        <LeaveGuard />
+      </Screen>
+    </FormikProvider>
   );
 };
 

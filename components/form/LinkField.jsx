@@ -1,4 +1,3 @@
-import { useField } from "formik";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { canPaste, readClipboard } from "../../services/incoming/clipboard";
@@ -9,8 +8,6 @@ import { readSharedText } from "../../utils/sharedText";
 import { showNotice } from "../store/notices";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
-import Note from "../ui/Note";
-import { announce } from "../ui/platform";
 
 const useCanPaste = () => {
   const [isOffered, setOffered] = useState(false);
@@ -26,55 +23,37 @@ const useCanPaste = () => {
 /** Shops' apps copy a sentence along with the link. */
 const linkIn = (text) => (toWebLink(text) ? text : readSharedText(text).url);
 
-const LinkField = ({ autofill: { followLink, status } }) => {
-  const [{ value }, , { setValue }] = useField("link");
-  const isPasteOffered = useCanPaste() && !value;
-
-  useEffect(() => {
-    if (status === "failed") announce(t("form.unread"));
-  }, [status]);
-
-  const change = (text) => {
-    const pasted = Math.abs(text.length - value.length) > 1;
-    const link = (pasted && linkIn(text)) || text;
-    setValue(link);
-    followLink(link, { pasted });
-  };
-
+const PasteButton = ({ onPaste }) => {
   const paste = async () => {
     // A browser rejects when the user refuses it the clipboard.
     const link = linkIn(await readClipboard().catch(() => ""));
-    if (link) change(link);
+    if (link) onPaste(link);
     else showNotice(t("form.nothingToPaste"));
   };
-
   return (
-    <>
-      <FormField
-        name="link"
-        label={t("form.link")}
-        placeholder={t("form.optional")}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onChangeText={change}
-        trailing={
-          isPasteOffered && (
-            <Button kind="outline" label={t("form.paste")} onPress={paste} />
-          )
-        }
-      />
-      {status === "reading" && (
-        <Note role="status" icon="cloud-download-outline">
-          {t("form.reading")}
-        </Note>
-      )}
-      {status === "failed" && (
-        <Note role="alert" tone="amber">
-          {t("form.unread")}
-        </Note>
-      )}
-    </>
+    useCanPaste() && (
+      <Button kind="outline" label={t("form.paste")} onPress={paste} />
+    )
+  );
+};
+
+const LinkField = ({ editor: { form, changeLink } }) => {
+  const { link } = form.values;
+  const change = (text) => {
+    const pasted = Math.abs(text.length - link.length) !== 1;
+    changeLink((pasted && linkIn(text)) || text, { pasted });
+  };
+  return (
+    <FormField
+      name="link"
+      label={t("form.link")}
+      placeholder={t("form.optional")}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      onChangeText={change}
+      trailing={!link && <PasteButton onPaste={change} />}
+    />
   );
 };
 

@@ -2,8 +2,8 @@ import { useFormikContext } from "formik";
 import { useState } from "react";
 import { canChooseList, canChooseWait } from "../../rules/tier";
 import { t } from "../../utils/i18n";
+import ManyChoices from "../inputs/ManyChoices";
 import useOverview from "../store/useOverview";
-import Choices from "../ui/Choices";
 
 /** The Formik value `listId`, which also sets `wait`. An item's own list outlives a lapse. */
 const ListField = () => {
@@ -23,8 +23,9 @@ const ListField = () => {
   };
 
   return (
-    <Choices
+    <ManyChoices
       label={t("pro.lists.list")}
+      moreLabel={t("form.allLists")}
       options={lists.map((list) => ({
         value: list.id,
         label: list.name,

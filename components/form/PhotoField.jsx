@@ -1,33 +1,52 @@
-import { useFormikContext } from "formik";
-import { pickPhoto } from "../../services/photos";
+import { useState } from "react";
+import { addChosenPhoto } from "../../services/commands/autofill";
+import { pickPhoto, releasePhoto } from "../../services/photos";
 import { t } from "../../utils/i18n";
 import Photo from "../item/Photo";
 import { attempt } from "../store/notices";
 import Button from "../ui/Button";
 import Inline from "../ui/Inline";
+import Note from "../ui/Note";
 
-const PhotoField = () => {
-  const { values, setFieldValue } = useFormikContext();
-  const { imageUri } = values;
+/** A photo from the user's library. One that is still loading at Save follows the item. */
+const PhotoField = ({ editor: { form, deliver }, hidePhoto }) => {
+  const [isLoading, setLoading] = useState(false);
+  const { imageUri } = form.values;
+  const show = (name) => {
+    form.setFieldValue("imageUri", name, false);
+    return true;
+  };
 
   const choose = async () => {
-    const picked = await attempt(pickPhoto(), t("form.photoFailed"));
-    if (picked?.value) setFieldValue("imageUri", picked.value);
+    setLoading(true);
+    const name = (await attempt(pickPhoto(), t("form.photoFailed")))?.value;
+    setLoading(false);
+    if (!name) return;
+    const isShown = await deliver({
+      toRecord: (saved) => attempt(addChosenPhoto(saved, name)),
+      toForm: () => show(name),
+    });
+    if (!isShown) await releasePhoto(name);
   };
 
   return (
     <Inline>
-      <Photo item={values} size={56} />
+      {!hidePhoto && <Photo item={form.values} size={56} />}
       <Button
         kind="text"
         label={t(imageUri ? "form.changePhoto" : "form.choosePhoto")}
         onPress={choose}
       />
-      {imageUri && (
+      {isLoading && (
+        <Note role="status" icon="hourglass-outline">
+          {t("form.photoLoading")}
+        </Note>
+      )}
+      {imageUri && !isLoading && (
         <Button
           kind="text"
           label={t("form.removePhoto")}
-          onPress={() => setFieldValue("imageUri", null)}
+          onPress={() => show(null)}
         />
       )}
     </Inline>

@@ -1,59 +1,126 @@
+import isEqual from "lodash/isEqual";
+import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
-import { fitTitle, foundPrice } from "../../rules/autofill";
-import { toPriceValues } from "../../rules/forms/price";
+import uniqWith from "lodash/uniqWith";
+import { foundPrice, shopName } from "../../rules/autofill";
+import { readPrice, toPriceValues } from "../../rules/forms/price";
 import { deviceLocale } from "../../services/device/locale";
 
-/**
- * Puts what auto-fill finds into a Formik form, given as a ref. It remembers what it
- * wrote, which is how it tells its own values from the user's.
- */
-const createFiller = (formRef, { guessedTitle, isNew }) => {
-  let written = { title: guessedTitle };
-  let currencyBefore;
+const FOUND_FOR = { title: ["title"], price: ["priceMinor", "currency"] };
 
-  const isOurs = (field) => formRef.current.values[field] === written[field];
-  const isFree = (field) =>
-    !formRef.current.values[field]?.trim() || isOurs(field);
+/**
+ * Puts what auto-fill finds into a Formik form. It remembers what it wrote, which is how it tells
+ * its own values from the user's. `blank` holds the values of fields that nobody has filled, and
+ * `shared` those that came with a share.
+ */
+const createFiller = ({ opened, blank, shared, isNew }) => {
+  let form;
+  // Ahead of the form's own between a write and the next render.
+  let values = opened;
+  let untouched = opened;
+  let ours = { ...blank, title: shopName(opened.link), ...shared };
+  let focused = null;
+  let withheld = {};
+
+  const isOurs = (field) => values[field] === ours[field];
+  const isFree = (field) => !values[field]?.trim() || isOurs(field);
 
   const write = (changes) => {
-    const form = formRef.current;
-    const values = { ...form.values, ...changes };
     // A new item with nothing typed in it stays free to close without a question.
-    if (isNew && !form.dirty) {
-      form.resetForm({
-        values,
-        touched: form.touched,
-        isSubmitting: form.isSubmitting,
-      });
+    const staysUntouched = isNew && isEqual(values, untouched);
+    ours = { ...ours, ...changes };
+    values = { ...values, ...changes };
+    if (staysUntouched) {
+      untouched = values;
+      form.resetForm({ ...pick(form, "touched", "isSubmitting"), values });
     }
     form.setValues(values);
   };
 
+  const priceChanges = (found) => {
+    const price = foundPrice(found, values.currency);
+    const fits = isOurs("currency") || price?.currency === values.currency;
+    return price && fits && toPriceValues(price, deviceLocale());
+  };
+
+  const fill = (found) => {
+    // Text that lands under the cursor joins what is typed next.
+    withheld = { ...withheld, ...pick(found, FOUND_FOR[focused]) };
+    const takes = (field) => field !== focused && isFree(field);
+    const changes = pickBy(
+      {
+        ...pickBy(pick(found, "title", "imageUri", "categoryId"), (_, field) =>
+          takes(field),
+        ),
+        ...(takes("price") && priceChanges(found)),
+      },
+      // What was written before, and is gone now, was deleted by the user.
+      (value, field) => value && value !== ours[field],
+    );
+    if (!isOurs("currency")) delete changes.currency;
+    write(changes);
+    return changes;
+  };
+
+  const blur = () => {
+    const found = withheld;
+    focused = null;
+    withheld = {};
+    if (Object.keys(found).length > 0) fill(found);
+  };
+
   return {
-    /** Writes `{ title, priceMinor, currency, imageUri }` into the free fields. Gives those it wrote. */
-    fill: (found) => {
-      const { currency } = formRef.current.values;
-      const price = isFree("price") && foundPrice(found, currency);
-      const changes = pickBy({
-        title: isFree("title") && fitTitle(found.title),
-        imageUri: isFree("imageUri") && found.imageUri,
-        ...(price && toPriceValues(price, deviceLocale())),
-      });
-      if (price) currencyBefore = currency;
-      written = { ...written, ...changes };
-      write(changes);
-      return changes;
+    /** Call with the form after each render. */
+    follow: (latest) => {
+      form = latest;
+      values = latest.values;
+    },
+    focus: (field) => (focused = field),
+    blur,
+
+    /** Writes what was found into the free fields. Gives those it wrote. */
+    fill,
+
+    /** The prices that were found, unless there is just the one in the form. */
+    pricesToOffer: (found) => {
+      const prices = uniqWith(
+        [found, ...found.otherPrices]
+          .map((price) => foundPrice(price, values.currency))
+          .filter(Boolean),
+        isEqual,
+      );
+      return isEqual(prices, [readPrice(values, deviceLocale())]) ? [] : prices;
     },
 
-    /** Takes back what it wrote for an earlier link. */
-    withdraw: () => {
-      write({
-        ...(isOurs("title") && { title: "" }),
-        ...(isOurs("imageUri") && { imageUri: null }),
-        ...(isOurs("price") && { price: "", currency: currencyBefore }),
-      });
-      written = {};
+    setLink: (link) => {
+      values = { ...values, link };
+      form.setValues(values);
     },
+
+    /** Takes back what came from an earlier link. */
+    withdraw: () => {
+      withheld = {};
+      const changes = pickBy(blank, (_, field) => isOurs(field));
+      write(changes);
+      ours = { ...ours, ...pick(blank, "title", "price") };
+    },
+
+    /** The values to save. With a page on its way, the shop stands in for a missing name. */
+    finish: ({ isReading }) => {
+      blur();
+      if (isReading && !values.title.trim())
+        write({ title: shopName(values.link) });
+      return values;
+    },
+
+    /** Those of the `fields` being saved that the user neither chose nor emptied. */
+    standIns: (fields) => ({
+      ...pickBy(pick(fields, "title", "currency", "categoryId"), (_, field) =>
+        isFree(field),
+      ),
+      ...(!fields.imageUri && { imageUri: null }),
+      ...(fields.priceMinor === null && !ours.price && { priceMinor: null }),
+    }),
   };
 };
 

@@ -15,19 +15,28 @@ const DAY_PRESETS = WAIT_PRESET_DAYS.map((days) => days * DAY_MINUTES);
 
 /**
  * The Formik values `wait` and `customDays`. The wait that the form opened with stays on offer.
- * `withShort` adds the short waits for Pro.
+ * `withShort` adds the short waits for Pro. `compact` fits the days on one line, until Custom is chosen.
  */
-const WaitField = ({ label = t("form.wait"), withShort }) => {
+const WaitField = ({ label = t("form.wait"), withShort, compact }) => {
   const { values, setFieldValue } = useFormikContext();
   const pro = useOverview("pro");
   const [own] = useState(values.wait);
+  const isCustom = values.wait === CUSTOM_WAIT;
+  const isBrief = compact && !isCustom;
   const presets =
-    withShort && pro ? [...SHORT_WAITS, ...DAY_PRESETS] : DAY_PRESETS;
+    withShort && pro && !isBrief
+      ? [...SHORT_WAITS, ...DAY_PRESETS]
+      : DAY_PRESETS;
   const presetLabels = presets.map(waitLength);
   const labelOf = (minutes) =>
     !presets.includes(minutes) && presetLabels.includes(waitLength(minutes))
       ? t("form.currentWait")
       : waitLength(minutes);
+  // The first chip and the chosen one name the unit for the rest.
+  const textOf = (minutes) =>
+    isBrief && minutes !== values.wait && DAY_PRESETS.indexOf(minutes) > 0
+      ? t("form.briefDays", { count: minutes / DAY_MINUTES })
+      : undefined;
 
   const options = union(presets, [own, values.wait])
     .filter((wait) => wait !== CUSTOM_WAIT)
@@ -35,6 +44,7 @@ const WaitField = ({ label = t("form.wait"), withShort }) => {
     .map((minutes) => ({
       value: minutes,
       label: labelOf(minutes),
+      text: textOf(minutes),
       disabled: minutes !== own && !canChooseWait(pro, minutes),
     }));
 
@@ -44,12 +54,16 @@ const WaitField = ({ label = t("form.wait"), withShort }) => {
         label={label}
         options={[
           ...options,
-          { value: CUSTOM_WAIT, label: t("form.customWait") },
+          {
+            value: CUSTOM_WAIT,
+            label: t("form.customWait"),
+            text: isBrief ? t("form.briefCustom") : undefined,
+          },
         ]}
         value={values.wait}
         onChange={(wait) => setFieldValue("wait", wait)}
       />
-      {values.wait === CUSTOM_WAIT && (
+      {isCustom && (
         <FormField
           name="customDays"
           label={t("form.customDays")}

@@ -1,63 +1,62 @@
-import { useFormikContext } from "formik";
-import { useState } from "react";
-import { fitTitle } from "../../rules/autofill";
-import { FREE_LIMIT, hasRoom } from "../../rules/tier";
+import { useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
+import { FREE_LIMIT } from "../../rules/tier";
 import { readReady } from "../../services/queries/items";
 import { t } from "../../utils/i18n";
-import { toWebLink } from "../../utils/links";
 import { goHome, openScreen } from "../shell/routes";
-import useOverview from "../store/useOverview";
+import unsavedForms from "../shell/unsavedForms";
 import useQuery from "../store/useQuery";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import Heading from "../ui/Heading";
+import Inline from "../ui/Inline";
 import Text from "../ui/Text";
 
-/** Says up front that the stash is full. Leaving by its buttons keeps the form as a draft. */
-const ShareLimit = () => {
-  const { values, setFieldValue, submitForm, isSubmitting } =
-    useFormikContext();
-  const isFull = !hasRoom(useOverview("pro"), useOverview("counts").active);
-  const [wasFull] = useState(isFull);
-  const [ready] = useQuery(readReady, { limit: 1 }) ?? [];
-  // Saving into the last free slot fills the stash too, which is no news.
-  if (!isFull || (isSubmitting && !wasFull)) return null;
+const withoutSheets = (state) => {
+  const routes = state.routes.filter(({ name }) => name !== "share");
+  return { ...state, routes, index: routes.length - 1 };
+};
 
-  const keepAnd = (leave) => async () => {
-    if (!values.title.trim()) {
-      const link = toWebLink(values.link);
-      if (!link) return leave();
-      // A draft needs a name, and the page may have given none.
-      await setFieldValue("title", fitTitle(new URL(link).hostname));
-    }
-    if ((await submitForm())?.value === "draft") leave();
-  };
-  const decide = () => {
-    goHome();
-    openScreen("Decide", { id: ready.id });
+/** Says that the stash is full. Its buttons leave once `keepAll` has kept every open share as a draft. */
+const ShareLimit = ({ isKept, keepAll }) => {
+  const navigation = useNavigation();
+  const [ready] = useQuery(readReady, { limit: 1 }) ?? [];
+  const [leaving, setLeaving] = useState(null);
+
+  // After a render, by when the sheets that were kept no longer count as unsaved.
+  useEffect(() => {
+    if (!leaving) return;
+    // A form with unsaved typing is where the app was left, so it is shown and not closed.
+    if (unsavedForms.size > 0)
+      navigation.reset(withoutSheets(navigation.getState()));
+    else goHome();
+    if (leaving.decideId) openScreen("Decide", { id: leaving.decideId });
+  }, [leaving, navigation]);
+
+  const leave = async (decideId) => {
+    if (await keepAll()) setLeaving((under) => under ?? { decideId });
   };
 
   return (
-    <Card role="alert">
+    <>
       <Heading variant="title">{t("form.limit.title")}</Heading>
-      <Text variant="small" tone="muted">
-        {t("share.limit", { limit: FREE_LIMIT })}
+      <Text role="alert" variant="small" tone="muted">
+        {isKept ? t("share.kept") : t("share.limit", { limit: FREE_LIMIT })}
       </Text>
-      <Button
-        kind="outline"
-        label={t("share.openApp")}
-        locked={isSubmitting}
-        onPress={keepAnd(goHome)}
-      />
-      {ready && (
+      <Inline>
         <Button
-          kind="text"
-          label={t("form.limit.decide")}
-          locked={isSubmitting}
-          onPress={keepAnd(decide)}
+          kind={isKept ? "primary" : "outline"}
+          label={t("share.openApp")}
+          onPress={() => leave()}
         />
-      )}
-    </Card>
+        {ready && (
+          <Button
+            kind="text"
+            label={t("form.limit.decide")}
+            onPress={() => leave(ready.id)}
+          />
+        )}
+      </Inline>
+    </>
   );
 };
 

@@ -1,25 +1,76 @@
 import { useRoute } from "expo-router";
+import { FormikProvider } from "formik";
 import { useState } from "react";
-import { readShare } from "../../rules/autofill";
+import { isSameLink, readShare } from "../../rules/autofill";
+import { hasRoom } from "../../rules/tier";
 import { t } from "../../utils/i18n";
-import AddItem from "../form/AddItem";
-import { showNotice } from "../store/notices";
+import SaveNote from "../form/SaveNote";
+import useItemForm from "../form/useItemForm";
+import useNewItem from "../form/useNewItem";
+import LeaveGuard from "../shell/LeaveGuard";
+import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
-import Note from "../ui/Note";
+import Button from "../ui/Button";
+import ShareCard from "./ShareCard";
+import ShareFields from "./ShareFields";
 import ShareLimit from "./ShareLimit";
+import useShareSave from "./useShareSave";
 
-/** The compact sheet, for the share action and the extension. */
+/** The compact sheet, for the share action and the extension. A link that is a draft continues it. */
 const ShareScreen = () => {
   // `useLocalSearchParams` decodes values a second time, which corrupts links.
   const { params = {} } = useRoute();
   const { currency } = useOverview("settings");
   const [share] = useState(() => readShare(params, currency));
+  const { item, isDraft } = useNewItem({
+    isDraft: ({ sourceUrl }) => isSameLink(sourceUrl, share.fields.sourceUrl),
+  });
+  const editor = useItemForm({
+    item,
+    share,
+    shared: isDraft ? undefined : share.fields,
+  });
+  const { form } = editor;
+  const { save, keepAll, isKept, dialog } = useShareSave(editor);
+
+  const isFull = !hasRoom(useOverview("pro"), useOverview("counts").active);
+  const [wasFull, setWasFull] = useState(isFull);
+  // Saving into the last free slot fills the stash too, which is no news.
+  if (isFull !== wasFull && !form.isSubmitting) setWasFull(isFull);
 
   return (
-    <AddItem share={share} onDraft={() => showNotice(t("share.kept"))}>
-      <ShareLimit />
-      {share.badPrice && <Note>{t("share.badPrice")}</Note>}
-    </AddItem>
+    <FormikProvider value={form}>
+      <Screen
+        sheet
+        title={t("form.addTitle")}
+        leave="close"
+        scrollRef={editor.scrollRef}
+        footer={
+          !isKept && (
+            <Button
+              label={t("common.save")}
+              locked={form.isSubmitting}
+              onPress={save}
+            />
+          )
+        }
+      >
+        {(wasFull || isKept) && (
+          <ShareLimit isKept={isKept} keepAll={keepAll} />
+        )}
+        {isKept ? (
+          <ShareCard editor={editor} open={{}} />
+        ) : (
+          <>
+            <ShareFields editor={editor} badPrice={share.badPrice}>
+              {!wasFull && <SaveNote editor={editor} />}
+            </ShareFields>
+            <LeaveGuard />
+          </>
+        )}
+        {dialog}
+      </Screen>
+    </FormikProvider>
   );
 };
 

@@ -9,18 +9,39 @@ export default {
   name: "Name",
   price: "Price",
   optional: "Optional",
+  pricesFound: { one: "Price on the page", other: "Which price is right?" },
   choosePhoto: "Choose photo",
   changePhoto: "Change photo",
   removePhoto: "Remove",
+  photoLoading: "Loading the photo…",
   photoFailed: "Couldn't use that photo. Try another.",
   category: "Category",
+  categoryIs: "Category: %{name}",
+  allCategories: "All categories",
+  allLists: "All lists",
   wait: "Wait",
   currentWait: "Current wait",
   customWait: "Custom",
   customDays: "Number of days",
-  due: "Ready to decide on %{time}",
-  dueAtOnce: "That wait ended on %{time}, so the item is ready at once.",
-  longerWait: "Bigger buys often suit a longer wait, such as %{count} days.",
+  briefDays: "%{count}",
+  briefCustom: "…",
+  biggerBuys: "Bigger buys often suit a longer wait",
+  takeWait: "Wait %{wait} instead",
+  due: {
+    today: "Ready today at %{time}.",
+    later: "Ready on %{day} at %{time}.",
+  },
+  dueQuietly: {
+    today: "Ready today at %{time}, with a quiet reminder.",
+    later: "Ready on %{day} at %{time}, with a quiet reminder.",
+  },
+  effects: {
+    noWait: "Save needs a wait of 1 to %{max} days.",
+    draft: "Your stash is full, so Save keeps this as a draft.",
+    readyAtOnce: "That wait is already over, so the item is ready at once.",
+    waitsAgain: "Save puts this item back to waiting.",
+    keptChanges: "Save changes money kept: %{before} becomes %{after}.",
+  },
   errors: {
     nameMissing: "Enter a name.",
     nameTooLong: "Use %{max} characters or fewer. This has %{length}.",
@@ -33,17 +54,27 @@ export default {
     message:
       "The free plan holds %{limit} items at a time. This one is kept as a draft until there is room.",
     decide: "Decide ready items",
+    kept: "“%{name}” is kept as a draft on Stash.",
+    started: "“%{name}” is stashed.",
     noRoom: "Your stash is full. Decide or delete an item to make room.",
   },
   duplicate: {
     stashed: {
       title: "Already in your stash",
-      message: "You stashed this link on %{day}, as “%{name}”.",
+      message:
+        "You stashed this link on %{day}, as “%{name}”. Is this the same thing, or another one? The same thing keeps the wait that it has.",
+    },
+    draft: {
+      title: "Already a draft",
+      message:
+        "This link is kept as the draft “%{name}”. Is this the same thing, or another one? The same thing takes that draft's place.",
     },
     skipped: {
       title: "You skipped this before",
-      message: "You skipped this link on %{day}, as “%{name}”.",
+      message:
+        "You skipped this link on %{day}, as “%{name}”. Is this the same thing, or another one? The same thing is linked to that skip.",
     },
-    saveAnyway: "Save anyway",
+    same: "Same thing",
+    another: "Another one",
   },
 };

@@ -2,7 +2,7 @@ import { object } from "yup";
 import { DAY_MINUTES } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import { toAsciiNumber } from "../../utils/money";
-import { MAX_WAIT_DAYS } from "../item";
+import { MAX_WAIT_DAYS, suggestLongerWait } from "../item";
 import { checked } from "./checks";
 
 /** The value of `wait` while the user types a number of days. */
@@ -25,3 +25,15 @@ export const waitSchema = object({
 });
 
 export const toWaitValues = (minutes) => ({ wait: minutes, customDays: "" });
+
+const WAIT_AFTER_REGRET = 14 * DAY_MINUTES;
+
+/** A longer wait to suggest, in minutes, for the item's price or a `pattern` of regret. Null if the chosen one will do. */
+export const suggestWait = (item, pattern) => {
+  if (!item.cooldownMinutes) return null;
+  const minutes = Math.max(
+    (suggestLongerWait(item) ?? 0) * DAY_MINUTES,
+    pattern ? WAIT_AFTER_REGRET : 0,
+  );
+  return minutes > item.cooldownMinutes ? minutes : null;
+};

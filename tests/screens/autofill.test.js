@@ -95,13 +95,13 @@ test.each([
   [
     "Shift_JIS",
     "text/html; charset=Shift_JIS",
-    "<title>\x90\x85\x93\x9b</title>",
+    productPage({ title: "\x90\x85\x93\x9b" }),
     "水筒",
   ],
   [
     "windows-1252",
     "text/html",
-    '<meta charset="windows-1252"><title>Caf\xe9 \x80</title>',
+    `<meta charset="windows-1252">${productPage({ title: "Caf\xe9 \x80" })}`,
     "Café €",
   ],
 ])("reads a page in %s", async (_, contentType, bytes, name) => {
@@ -119,6 +119,12 @@ test.each([
   ["a lost connection", (response) => response.destroy()],
   ["a file that isn't a page", send("application/pdf", productPage())],
   ["a page over 8 MB", page(productPage().padEnd(8 * MEGABYTE + 1))],
+  [
+    "an article",
+    page(
+      '<meta property="og:type" content="article"><title>Lamps</title><h1>Lamps</h1>',
+    ),
+  ],
   ["a bot wall", page("<title>Just a moment...</title>")],
 ])("%s leaves a form that still saves", async (_, route) => {
   await pasteLamp(route);
@@ -164,7 +170,9 @@ test("a result after Save fills only the empty fields", async () => {
 
 test("another link replaces what the first one filled, and drops what it had yet to bring", async () => {
   const photo = (shop.routes["/p/lamp.jpg"] = held(picture(100, 100)));
-  shop.routes["/mug"] = page("<title>Tin mug</title>");
+  shop.routes["/mug"] = page(
+    productPage({ title: "Tin mug", price: "", currency: "", image: "" }),
+  );
   await pasteLamp(page(productPage({ currency: "EUR" })));
   await untilAsked("/p/lamp.jpg");
   await type("Link", `${shop.origin}/mug`);
@@ -186,13 +194,24 @@ test.each([
   shop.routes["/p/lamp.jpg"] = route;
   await pasteLamp();
   // Every download ends by aborting its request.
-  await until(() => expect(fetch.mock.calls[1][0].signal.aborted).toBe(true));
+  await until(() => expect(fetch.mock.calls[1][1].signal.aborted).toBe(true));
   await tap("Save");
   seeNo(UNREAD);
   expect(rowsOf("items")).toMatchObject([
     { title: "Desk lamp", imageUri: null },
   ]);
   expect([...storedPhotos(), ...Paths.cache.list()]).toEqual([]);
+});
+
+test("a cut-out keeps its clear ground, whatever the server calls it", async () => {
+  const cutOut = { width: 90, height: 90, ground: "clear" };
+  shop.routes["/p/lamp.jpg"] = send(
+    "application/octet-stream",
+    JSON.stringify(cutOut),
+  );
+  await pasteLamp();
+  await untilPhoto();
+  expect(storedPhotos()).toEqual([cutOut]);
 });
 
 test("abandoning the form removes its photo", async () => {

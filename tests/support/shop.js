@@ -2,23 +2,12 @@
 import { act } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 import { createServer } from "node:http";
-import { runInThisContext } from "node:vm";
 import { Request, Response } from "whatwg-fetch";
-import { screen, settle } from "./app";
+import { screen, see, settle } from "./app";
+import { createExpoFetch } from "./doubles/expoFetch";
 import { Directory, Paths } from "./doubles/fileSystem";
 
-const realFetch = runInThisContext("fetch");
 const { setTimeout: realTimeout } = jest.requireActual("node:timers");
-
-// Like Expo's, it sends the device's cookies unless told not to.
-const phoneFetch = (request, { credentials = request.credentials } = {}) => {
-  const { hostname } = new URL(request.url);
-  if (hostname !== "127.0.0.1")
-    return Promise.reject(new TypeError("fetch failed"));
-  const headers = Object.fromEntries(request.headers);
-  if (credentials !== "omit") headers.cookie = "session=1";
-  return realFetch(request.url, { headers, signal: request.signal });
-};
 
 export const send =
   (type, body, status = 200) =>
@@ -35,11 +24,22 @@ export const productPage = ({
   price = "45.50",
   currency = "USD",
   image = "lamp.jpg",
+  category = "",
 } = {}) => `
+  <meta property="og:type" content="product">
+  <meta property="product:category" content="${category}">
   <meta property="og:title" content="${title}">
   <meta property="og:image" content="${image}">
   <meta property="product:price:amount" content="${price}">
   <meta property="product:price:currency" content="${currency}">`;
+
+/** A page whose sources disagree on the price: 45.50 or 59.00. */
+export const doubtfulPage = () =>
+  `${productPage()}<script type="application/ld+json">${JSON.stringify({
+    "@type": "Product",
+    name: "Desk lamp",
+    offers: { "@type": "Offer", price: "59.00", priceCurrency: "USD" },
+  })}</script>`;
 
 /** A route that answers only once `release` has been called. */
 export const held = (route) => {
@@ -56,7 +56,7 @@ export const openShop = () => {
   let server;
   beforeEach(async () => {
     Object.assign(globalThis, {
-      fetch: jest.fn(phoneFetch),
+      fetch: jest.fn(createExpoFetch()),
       Request,
       Response,
     });
@@ -96,6 +96,7 @@ export const until = async (check) => {
 export const valueOf = (label) => screen.getByLabelText(label).props.value;
 export const untilFilled = (label, value) =>
   until(() => expect(valueOf(label)).toBe(value));
+export const untilSeen = (text) => until(() => see(text));
 export const untilPhoto = () =>
   until(() =>
     screen.getByTestId("item-photo", { includeHiddenElements: true }),
