@@ -1,0 +1,22 @@
+import { workTime } from "../../rules/goal";
+import { money } from "../../services/wording/format";
+import { t, tParts } from "../../utils/i18n";
+import { minorPerMajor } from "../../utils/money";
+
+/** "$84" or "$84.50": exact, without spare zeros. */
+export const briefMoney = (minor, currency) =>
+  money(minor, currency, { whole: minor % minorPerMajor(currency) === 0 });
+
+/** "About 16 hours of your work" as `tParts`, or null. */
+export const workParts = (item, settings) => {
+  const time = workTime(item, settings);
+  return time && tParts(`kept.work.${time.unit}`, { count: time.count });
+};
+
+export const goalProgressLine = ({ keptMinor, amountMinor, currency }) =>
+  t("kept.goal.progress", {
+    kept: briefMoney(keptMinor, currency),
+    amount: briefMoney(amountMinor, currency),
+  });
+
+export const plainText = (parts) => parts.map(({ text }) => text).join("");
