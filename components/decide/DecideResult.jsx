@@ -1,34 +1,28 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { REGRET_DELAY_DAYS } from "../../rules/decision";
-import { dayAndTime, priceLabel } from "../../services/wording/format";
-import { t } from "../../utils/i18n";
+import {
+  dayAndTime,
+  joinFacts,
+  priceLabel,
+} from "../../services/wording/format";
+import { plainText, t } from "../../utils/i18n";
 import OpenLinkButton from "../item/OpenLinkButton";
 import { statusOf } from "../item/status";
-import { goBack } from "../shell/routes";
-import Screen from "../shell/Screen";
+import SkipActions from "../kept/SkipActions";
+import { workParts } from "../kept/wording";
 import useOverview from "../store/useOverview";
-import { GAP, TOUCH } from "../Theme";
-import Appear from "../ui/Appear";
-import Button from "../ui/Button";
+import Columns from "../ui/Columns";
 import Heading from "../ui/Heading";
-import Icon from "../ui/Icon";
-import Inline from "../ui/Inline";
+import Later from "../ui/Later";
 import Text from "../ui/Text";
 import useIsCramped from "../ui/useIsCramped";
-import useTapGuard from "../ui/useTapGuard";
 import KeptCard from "./KeptCard";
 import Recap from "./Recap";
-
-const ICONS = {
-  skipped: "checkmark",
-  bought: "bag-check-outline",
-  waiting: "hourglass-outline",
-};
+import ResultPhoto from "./ResultPhoto";
 
 /** The headline and the lines under it. A result that is not fresh was reached by an old link. */
-const wordingOf = (item, isFresh) => {
+const wordingOf = (item, isFresh, settings) => {
   const name = item.title;
   if (item.state === "waiting") {
     return [
@@ -37,121 +31,80 @@ const wordingOf = (item, isFresh) => {
       t("decide.result.askAgainAt", { time: dayAndTime(item.dueAt) }),
     ];
   }
-  if (!isFresh)
+  if (!isFresh) {
     return [
       t(`decide.result.already.${item.state}`),
-      `${name} · ${statusOf(item)}`,
+      joinFacts([name, statusOf(item)]),
     ];
+  }
   if (item.state === "bought") {
     return [
       t("decide.result.bought"),
-      t("decide.result.boughtLine", { name }),
+      name,
       t("decide.result.askAgainIn", { count: REGRET_DELAY_DAYS }),
     ];
   }
+  const work = workParts(item, settings);
   return [
     item.priceMinor
       ? t("decide.result.kept", { amount: priceLabel(item) })
       : t("decide.result.skipped"),
-    t("decide.result.skippedLine", { name }),
-    ...(item.priceMinor === null ? [t("decide.result.noPrice")] : []),
+    work ? plainText(work) : name,
+    item.priceMinor === null && t("decide.result.noPrice"),
   ];
 };
 
-const DecideResult = ({
-  item,
-  keptInWeek,
-  handled,
-  frame,
-  questionFooterHeight,
-  onNext,
-}) => {
-  const { colors } = useTheme();
-  const locked = useTapGuard();
+const DecideResult = ({ item, handled, nextId, forGoalMinor }) => {
   const isCramped = useIsCramped();
+  const settings = useOverview("settings");
   const undos = useOverview("undos");
   const [isFresh] = useState(() =>
     undos.some(({ itemId }) => itemId === item.id),
   );
-  const [footerHeight, setFooterHeight] = useState(TOUCH + 2 * GAP);
-  const hasRecap = !onNext && handled.length > 0;
-  const [headline, ...lines] = wordingOf(item, isFresh);
+  const isSkip = item.state === "skipped";
+  const hasRecap = !nextId && handled.length > 0;
+  const [headline, subline, remark] = wordingOf(item, isFresh, settings);
 
-  // These stay in view however many toasts there are, in the row below Skip it and Buy it.
-  const footer = (
-    <Inline>
-      <Button
-        kind={onNext ? "text" : "primary"}
-        label={t("common.done")}
-        locked={locked}
-        onPress={goBack}
-        style={styles.done}
-      />
-      {onNext && (
-        <Button
-          label={t("decide.next")}
-          locked={locked}
-          onPress={onNext}
-          style={styles.next}
-        />
+  const head = (
+    <View style={styles.head}>
+      {!isCramped && <ResultPhoto item={item} small={hasRecap} />}
+      <Heading takesFocus center>
+        {headline}
+      </Heading>
+      <Text variant="small" tone="muted" center>
+        {subline}
+      </Text>
+      {remark && (
+        <Text variant="small" tone="muted" center>
+          {remark}
+        </Text>
       )}
-    </Inline>
+      {item.state === "bought" && (
+        <OpenLinkButton item={item} kind="outline" style={styles.link} />
+      )}
+    </View>
   );
+  if (!isSkip && !hasRecap) return head;
 
   return (
-    <Screen
-      {...frame}
-      footer={footer}
-      onFooterLayout={({ nativeEvent }) =>
-        setFooterHeight(nativeEvent.layout.height)
-      }
-      // Undo stays clear of the place where Skip it and Buy it just were.
-      toastClearance={Math.max(0, questionFooterHeight - footerHeight)}
-    >
-      <Appear style={styles.head}>
-        {!isCramped && !hasRecap && (
-          <View style={[styles.badge, { backgroundColor: colors.greenTint }]}>
-            <Icon name={ICONS[item.state]} size={44} tone="green" />
-          </View>
+    <Columns>
+      {head}
+      <>
+        {isSkip && (
+          <KeptCard item={item} isFresh={isFresh} forGoalMinor={forGoalMinor} />
         )}
-        <Heading takesFocus center>
-          {headline}
-        </Heading>
-        {lines.map((line) => (
-          <Text
-            key={line}
-            variant="small"
-            tone="muted"
-            center
-            numberOfLines={isCramped ? undefined : 2}
-          >
-            {line}
-          </Text>
-        ))}
-      </Appear>
-      {keptInWeek && (
-        <KeptCard item={item} keptInWeek={keptInWeek} isFresh={isFresh} />
-      )}
-      {hasRecap && <Recap items={[...handled, item]} />}
-      {item.state === "bought" && (
-        <OpenLinkButton item={item} kind="outline" locked={locked} />
-      )}
-    </Screen>
+        <Later>
+          {isSkip && !isFresh && <SkipActions item={item} />}
+          {hasRecap && <Recap items={[...handled, item]} />}
+        </Later>
+      </>
+    </Columns>
   );
 };
 
 const styles = StyleSheet.create({
-  done: { flexGrow: 1 },
-  next: { flexGrow: 3 },
-  head: { alignItems: "center", gap: 6, paddingBottom: 4 },
-  badge: {
-    width: 88,
-    height: 88,
-    borderRadius: 44,
-    alignItems: "center",
-    justifyContent: "center",
-    marginVertical: 8,
-  },
+  head: { alignItems: "center", gap: 4, paddingBottom: 8 },
+  link: { marginTop: 12 },
 });
 
 export default DecideResult;

@@ -1,52 +1,40 @@
-import { StyleSheet } from "react-native";
-import { hasAmount } from "../../rules/weekly";
-import { allAmounts } from "../../services/wording/format";
-import { mondayOf } from "../../utils/dates";
+import { router } from "expo-router";
 import { t } from "../../utils/i18n";
-import TotalFigure from "../item/TotalFigure";
+import MoneyKept from "../kept/MoneyKept";
 import useOverview from "../store/useOverview";
-import Card from "../ui/Card";
-import Text from "../ui/Text";
-import useCountUp from "../ui/useCountUp";
+import Button from "../ui/Button";
+import Later from "../ui/Later";
+import Note from "../ui/Note";
 
-/** Money kept, counting up by the skipped item's price when `isFresh`. */
-const KeptCard = ({ item, keptInWeek, isFresh }) => {
-  const kept = useOverview("kept");
-  const isThisWeek =
-    mondayOf(useOverview("today")) === mondayOf(item.decidedOn);
-  const gain =
-    isFresh && item.currency === kept.currency ? (item.priceMinor ?? 0) : 0;
-  const shownMinor = useCountUp(kept.minor - gain, kept.minor);
-  const hasWeekLine =
-    isThisWeek &&
-    allAmounts(keptInWeek) !== allAmounts(kept) &&
-    hasAmount(keptInWeek);
+/** Money kept and the goal, moving up by the skipped item's price when `isFresh`. */
+const KeptCard = ({ item, isFresh, forGoalMinor }) => {
+  const { currency, goalCurrency, payMinor } = useOverview("settings");
+  const gain = {
+    keptMinor: item.currency === currency ? (item.priceMinor ?? 0) : 0,
+    goalMinor: forGoalMinor,
+  };
+  const wasCounted =
+    item.priceMinor > 0 && item.currency === goalCurrency && !forGoalMinor;
 
+  if (!isFresh) return <MoneyKept />;
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${t("kept.moneyKept")} ${allAmounts(kept)}`}
-      style={styles.card}
-    >
-      <Text variant="small" tone="muted">
-        {t("kept.moneyKept")}
-      </Text>
-      <TotalFigure
-        center
-        testID="money-kept"
-        total={kept}
-        shownMinor={shownMinor}
-      />
-      {hasWeekLine && (
-        <Text variant="small" tone="muted" center>
-          {t("decide.keptThisWeek", { amount: allAmounts(keptInWeek) })}
-        </Text>
+    <>
+      <MoneyKept gain={gain} />
+      {wasCounted && item.linkedToId && (
+        <Note>{t("kept.goal.countedOnce")}</Note>
       )}
-    </Card>
+      {!goalCurrency && (
+        <Later>
+          <Button
+            kind="text"
+            icon="flag-outline"
+            label={t(`decide.toSettings.${payMinor ? "goal" : "goalOrPay"}`)}
+            onPress={() => router.dismissTo("/Settings")}
+          />
+        </Later>
+      )}
+    </>
   );
 };
-
-const styles = StyleSheet.create({ card: { alignItems: "center", gap: 0 } });
 
 export default KeptCard;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { plainText } from "../../utils/i18n";
 import { GAP, TOUCH } from "../Theme";
 import Icon from "../ui/Icon";
 import Sentence from "../ui/Sentence";
 import Touchable from "../ui/Touchable";
-import { plainText } from "./wording";
 
 /** Ruled lines of `{ icon, tone, parts, open }`. One with `open` is a button. */
 const FactList = ({ facts }) => {

@@ -18,5 +18,3 @@ export const goalProgressLine = ({ keptMinor, amountMinor, currency }) =>
     kept: briefMoney(keptMinor, currency),
     amount: briefMoney(amountMinor, currency),
   });
-
-export const plainText = (parts) => parts.map(({ text }) => text).join("");

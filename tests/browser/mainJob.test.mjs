@@ -44,7 +44,7 @@ test("onboard, stash, wait three days, follow the notification, skip and reload"
   await app.text("3 days left").waitFor();
 
   await app.page.clock.fastForward(3 * DAY);
-  await app.text("1 item has finished its wait.").waitFor();
+  await app.button(/^Canvas trainers.*Ready/).waitFor();
   await app.page.waitForFunction(() => window.shown.length === 1);
   assert.equal(
     await app.page.evaluate(() => window.shown[0].body),
@@ -96,7 +96,7 @@ test("the questions work by keyboard alone, with focus on each new one", async (
       await app.page.keyboard.press("Tab");
     await app.page.keyboard.press(key);
   }
-  await focusIsOn("Could go either way");
+  await focusIsOn("You said you have something");
   assert.equal(
     await app.page.getByTestId("worth-it-score").textContent(),
     "50",

@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+import { shouldOfferSleep } from "../../rules/decision";
+import { decideItem, offerSleep } from "../../services/commands/decisions";
+import { feel } from "../../services/device/haptics";
+import { priceLabel } from "../../services/wording/format";
+import { t } from "../../utils/i18n";
+import useExtendMenu from "../item/useExtendMenu";
+import { attempt } from "../store/notices";
+import Button from "../ui/Button";
+import Inline from "../ui/Inline";
+import useArrival from "../ui/useArrival";
+import useIsKeyboardOpen from "../ui/useIsKeyboardOpen";
+import SleepDialog from "./SleepDialog";
+
+const DecideChoices = ({ item, onWaited }) => {
+  const isTyping = useIsKeyboardOpen();
+  const offerExtension = useExtendMenu(onWaited);
+  const [isOffering, setOffering] = useState(false);
+  useArrival(isTyping);
+
+  const decide = async (outcome) => {
+    if ((await attempt(decideItem(item.id, outcome)))?.value) feel(outcome);
+  };
+  const buy = async () => {
+    if (!shouldOfferSleep(item)) return decide("bought");
+    if ((await attempt(offerSleep(item.id)))?.value) setOffering(true);
+  };
+
+  // Above a keyboard the choices would hide the note, and sit a slip away from the top row of keys.
+  if (isTyping) {
+    return (
+      <Button kind="text" label={t("common.done")} onPress={Keyboard.dismiss} />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t("decide.skip")}
+        caption={
+          item.priceMinor
+            ? t("decide.keep", { amount: priceLabel(item) })
+            : null
+        }
+        onPress={() => decide("skipped")}
+      />
+      <Inline>
+        <Button
+          kind="outline"
+          label={t("decide.buy")}
+          onPress={buy}
+          style={styles.half}
+        />
+        <Button
+          kind="outline"
+          label={t("decide.waitLonger")}
+          onPress={() => offerExtension(item)}
+          style={styles.half}
+        />
+      </Inline>
+      {isOffering && (
+        <SleepDialog
+          item={item}
+          onSlept={onWaited}
+          onBuy={() => decide("bought")}
+          onDismiss={() => setOffering(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "40%" } });
+
+export default DecideChoices;
