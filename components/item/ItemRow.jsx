@@ -43,11 +43,6 @@ const ItemRow = ({ item, now, screen = "ItemDetail", onLongPress }) => {
       </Text>
       <Inline spread>
         <Price item={item} />
-        {priceMark && (
-          <Text variant="caption" weight="semibold" tone="amber">
-            {priceMark}
-          </Text>
-        )}
         <Text
           variant="small"
           tone={STATUS_TONES[item.state] ?? "muted"}
@@ -56,6 +51,11 @@ const ItemRow = ({ item, now, screen = "ItemDetail", onLongPress }) => {
           {status}
         </Text>
       </Inline>
+      {priceMark && (
+        <Text variant="caption" weight="semibold" tone="amber">
+          {priceMark}
+        </Text>
+      )}
       <Inline>
         <ScoreChip score={item.worthItScore} />
         {doubtLabel && (

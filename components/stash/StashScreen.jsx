@@ -71,8 +71,8 @@ const StashScreen = () => {
             <LastWeekCard />
             <NotificationBanner />
             <Tabs tabs={tabs} value={tab} onChange={showTab} />
-            {tab !== "history" && <LooseEnds onShowPrompts={showPrompts} />}
             <ListFilter value={list?.id ?? null} onChange={showList} />
+            {tab !== "history" && <LooseEnds onShowPrompts={showPrompts} />}
             {tab === "history" && counts.decided > 0 && (
               <HistoryFilters
                 filters={historyFilters}

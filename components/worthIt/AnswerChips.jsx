@@ -5,12 +5,13 @@ import useQuestionWords from "../item/useQuestionWords";
 import Chip from "../ui/Chip";
 import Inline from "../ui/Inline";
 
-/** The answers given, with the doubts marked. With `onChange`, a tap passes the question's key. */
-const AnswerChips = ({ item, answers = item.answers, onChange }) => {
+/** An item's answers, with the doubts marked. With `onChange`, a tap passes the question's key. */
+const AnswerChips = ({ item, onChange }) => {
+  const { answers } = item;
   const words = useQuestionWords(item);
   return (
     <Inline style={onChange && styles.tappable}>
-      {QUESTIONS.filter(({ key }) => key in answers).map(({ key }) => (
+      {QUESTIONS.map(({ key }) => (
         <Chip
           key={key}
           label={words(key, `chip.${answers[key]}`)}

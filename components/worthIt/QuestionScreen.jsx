@@ -1,9 +1,10 @@
 import { QUESTIONS } from "../../rules/worthIt";
 import { readQuestionHelp } from "../../services/queries/record";
-import { priceLabel } from "../../services/wording/format";
+import { joinFacts, priceLabel } from "../../services/wording/format";
 import { monthOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import ItemLine from "../item/ItemLine";
+import useQuestionWords from "../item/useQuestionWords";
 import { untilDue } from "../item/when";
 import Screen from "../shell/Screen";
 import { showNotice } from "../store/notices";
@@ -11,7 +12,7 @@ import useOverview from "../store/useOverview";
 import useQuery from "../store/useQuery";
 import Bar from "../ui/Bar";
 import Button from "../ui/Button";
-import AnswerChips from "./AnswerChips";
+import Note from "../ui/Note";
 import BudgetLeft from "./BudgetLeft";
 import QuestionStep from "./QuestionStep";
 import RecentBuys from "./RecentBuys";
@@ -24,7 +25,14 @@ const QuestionScreen = ({ item, flow, onLeave }) => {
     currency: item.currency,
     budgetMonth: useOverview("pro") ? monthOf(today) : null,
   });
+  const words = useQuestionWords(item);
   const question = QUESTIONS[flow.step];
+  // Shows that each tap was taken, and as what.
+  const soFar = joinFacts(
+    QUESTIONS.slice(0, flow.step).map(({ key }) =>
+      words(key, `chip.${flow.answers[key]}`),
+    ),
+  );
 
   const leaveUnanswered = () => {
     if (item.state === "waiting")
@@ -61,7 +69,7 @@ const QuestionScreen = ({ item, flow, onLeave }) => {
           <BudgetLeft budget={help.budget} today={today} />
         )}
       </QuestionStep>
-      <AnswerChips item={item} answers={flow.answers} />
+      {soFar && <Note icon="checkmark">{soFar}</Note>}
       {question.key === "ownAlternative" && help?.recentBuys.length > 0 && (
         <RecentBuys buys={help.recentBuys} categoryId={item.categoryId} />
       )}

@@ -79,7 +79,7 @@ test("a double tap never answers the next question", async () => {
     await tapFast("No", "radio");
   }
   await wait();
-  ["3 of 4", "Weekly wear", "Have something similar"].forEach(see);
+  ["3 of 4", "Weekly wear · Have something similar"].forEach(see);
   expect(screen.queryByRole("radio", { checked: true })).toBeNull();
   await tap("Back");
   expect(control("Yes", "radio")).toBeChecked();
