@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { monthName } from "../../services/wording/format";
 import {
   readHistory,
@@ -31,7 +31,9 @@ const withMonths = (items) =>
 
 /** The rows of one tab. `filters` go to its query. */
 const StashList = ({ tab, filters, ...props }) => {
-  const now = useNow();
+  const time = useDeferredValue(useNow());
+  // Every sync moves the time on, and only countdowns need drawing again for that.
+  const now = tab === "waiting" ? time : null;
   const { rows: items, loadMore } = usePagedQuery(QUERIES[tab], filters);
   const { openMenu, doomed, spare } = useRowMenu();
   const rows = useMemo(
@@ -57,7 +59,7 @@ const StashList = ({ tab, filters, ...props }) => {
     return (
       <ItemRow
         item={item}
-        now={item.state === "waiting" ? now : null}
+        now={now}
         screen={item.state === "ready" ? "Decide" : "ItemDetail"}
         onLongPress={openMenu}
       />

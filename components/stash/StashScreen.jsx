@@ -1,9 +1,9 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FREE_LIMIT } from "../../rules/tier";
 import { t } from "../../utils/i18n";
-import EmptyList from "./EmptyList";
-import ListFilter from "./ListFilter";
+import MoneyKept from "../kept/MoneyKept";
+import NotificationBanner from "../reminders/NotificationBanner";
 import { openScreen } from "../shell/routes";
 import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
@@ -13,20 +13,21 @@ import Tabs from "../ui/Tabs";
 import useArrival from "../ui/useArrival";
 import useColumnMargin from "../ui/useColumnMargin";
 import LastWeekCard from "../weekly/LastWeekCard";
+import EmptyList from "./EmptyList";
 import HistoryFilters from "./HistoryFilters";
-import MoneyKept from "../kept/MoneyKept";
+import ListFilter from "./ListFilter";
 import LooseEnds from "./LooseEnds";
-import NotificationBanner from "../reminders/NotificationBanner";
 import StashEmpty from "./StashEmpty";
 import StashList from "./StashList";
 import useStashView from "./useStashView";
 
 const StashScreen = () => {
-  const counts = useOverview("counts");
+  // The counts mostly change while Stash is behind another screen, which should paint first.
+  const counts = useDeferredValue(useOverview("counts"));
   const pro = useOverview("pro");
   const margin = useColumnMargin();
   const { tab, list, order, lastAddedId, showTab, showList, showPrompts } =
-    useStashView();
+    useStashView(counts);
   // Answering a prompt or starting a draft slides the next one under the finger.
   useArrival([counts.prompts, counts.ready, counts.waiting].join());
   const [historyFilters, setHistoryFilters] = useState({

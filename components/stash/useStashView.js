@@ -49,8 +49,7 @@ const openAfreshOnReturn = (setView) => {
 };
 
 /** What Stash shows: its `tab`, its `list` if one is chosen, and the `order` for that tab's query. */
-const useStashView = () => {
-  const counts = useOverview("counts");
+const useStashView = (counts) => {
   const lists = useOverview("lists");
   const [{ tab: chosen, listId, ...order }, setView] = useState({});
   const [lastAddedId, setLastAddedId] = useState();
