@@ -3,7 +3,8 @@ import { TextDecoder } from "expo/src/winter/TextDecoder";
 
 class TextEncoder {
   encode(text) {
-    const bytes = unescape(encodeURIComponent(text));
+    const wellFormed = text.replace(/\p{Surrogate}/gu, "\ufffd");
+    const bytes = unescape(encodeURIComponent(wellFormed));
     return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0));
   }
 }

@@ -48,15 +48,10 @@ test("the calls cover the page reader, shared text, the export check and the rul
   context.diagnostic(`${calls.length} calls to ${answered.size} functions`);
 });
 
-// The one known difference: Expo's `URL` leaves a host such as bücher.example as it was typed.
-const hasUnicodeHost = ({ value }) =>
-  /https?:\/\/[^/"]*[^ -~][^/"]*\//.test(JSON.stringify(value?.url ?? value));
-
 const byFile = groupBy([...calls.keys()], (index) => calls[index].path);
 for (const [path, indexes] of Object.entries(byFile)) {
   test(`${path} gives the same in ${indexes.length} calls`, () => {
     for (const index of indexes) {
-      if (hasUnicodeHost(onHermes[index])) continue;
       const { name, args } = calls[index];
       const call = `${name}(${JSON.stringify(args).slice(1, -1).slice(0, 300)})`;
       assert.deepEqual(
