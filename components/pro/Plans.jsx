@@ -9,7 +9,6 @@ import usePlan from "../store/usePlan";
 import Button from "../ui/Button";
 import Note from "../ui/Note";
 import Text from "../ui/Text";
-import useTapGuard from "../ui/useTapGuard";
 import usePrices from "./usePrices";
 import useStoreCall from "./useStoreCall";
 
@@ -24,7 +23,6 @@ const Plans = ({ isGained }) => {
   const plans = isGained ? [] : plansFor(held);
   const { products, retry } = usePrices();
   const { isBusy, outcome, run } = useStoreCall();
-  const isArriving = useTapGuard();
 
   // Only while in front, since the store may answer after the user has moved on.
   useFocusEffect(
@@ -60,7 +58,6 @@ const Plans = ({ isGained }) => {
           kind={index === 0 ? "primary" : "outline"}
           label={labelOf(plan)}
           disabled={isBusy}
-          locked={isArriving}
           onPress={() => run(() => buy(plan))}
         />
       ))}

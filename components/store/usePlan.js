@@ -4,16 +4,18 @@ import { entitlementStore } from "../../services/billing/entitlement";
 import clock from "../../services/device/clock";
 import useOverview from "./useOverview";
 
+const useRule = (rule) =>
+  useStore(entitlementStore, ({ entitlement }) =>
+    rule(entitlement, clock.now()),
+  );
+
 /** The tier in more detail than the overview's `pro`, which also renders this again at an expiry. */
-const usePlan = () => {
-  const { entitlement } = useStore(entitlementStore);
-  return {
-    entitlement,
-    pro: useOverview("pro"),
-    lapsed: hasLapsed(entitlement, clock.now()),
-    unconfirmed: isUnconfirmed(entitlement, clock.now()),
-    subscriber: isSubscriber(entitlement, clock.now()),
-  };
-};
+const usePlan = () => ({
+  entitlement: useStore(entitlementStore).entitlement,
+  pro: useOverview("pro"),
+  lapsed: useRule(hasLapsed),
+  unconfirmed: useRule(isUnconfirmed),
+  subscriber: useRule(isSubscriber),
+});
 
 export default usePlan;
