@@ -9,6 +9,7 @@ import RegretChoices from "../item/RegretChoices";
 import { statusOf } from "../item/status";
 import UnseenPrice from "../item/UnseenPrice";
 import useItemId from "../item/useItemId";
+import SkipActions from "../kept/SkipActions";
 import { goBack, goHome, openScreen } from "../shell/routes";
 import Screen from "../shell/Screen";
 import useQuery from "../store/useQuery";
@@ -56,6 +57,7 @@ const ItemDetailScreen = () => {
           <RegretChoices item={item} />
         </Card>
       )}
+      {item.state === "skipped" && <SkipActions item={item} />}
       <Reflection key={item.id} item={item} />
       <ScoreCard item={item} />
       <Later>

@@ -1,8 +1,8 @@
 import { strongestDoubt } from "../../rules/worthIt";
 import { readScoreRecord } from "../../services/queries/record";
 import { tParts } from "../../utils/i18n";
+import FactList from "../kept/FactList";
 import useQuery from "../store/useQuery";
-import FactLine from "./FactLine";
 
 /** How buys with a similar score turned out. A good record is never set against a doubt. */
 const ScoreRecord = ({ item }) => {
@@ -11,12 +11,8 @@ const ScoreRecord = ({ item }) => {
   const isGood = record.glad > record.regret && !strongestDoubt(item.answers);
   const told = isGood ? "glad" : "regret";
   if (record[told] === 0) return null;
-  return (
-    <FactLine
-      icon="time-outline"
-      parts={tParts(`worthIt.record.${told}`, record)}
-    />
-  );
+  const parts = tParts(`worthIt.record.${told}`, record);
+  return <FactList facts={[{ icon: "time-outline", parts }]} />;
 };
 
 export default ScoreRecord;

@@ -2,6 +2,7 @@ import { categoryKey } from "../../rules/categories";
 import { isActive } from "../../rules/item";
 import { t } from "../../utils/i18n";
 import Reflection from "../item/Reflection";
+import PriceInTerms from "../kept/PriceInTerms";
 import Screen from "../shell/Screen";
 import useCategory from "../store/useCategory";
 import Button from "../ui/Button";
@@ -24,6 +25,7 @@ const ScoreResult = ({ item, onChange, onBack, onDone }) => {
         {perUse && <Note icon="pricetag-outline">{perUse}</Note>}
         {isActive(item) && <ScoreRecord item={item} />}
       </ScoreSummary>
+      {isActive(item) && <PriceInTerms item={item} />}
       <Reflection item={item} />
       {item.state === "waiting" && <ParkedCard item={item} />}
       {!isActive(item) && (
