@@ -7,12 +7,13 @@ import { readShop } from "./page/shop";
 
 export const MAX_PAGE_SIZE = 8 * 1024 * 1024;
 
-const openPage = (html, address) => {
+const openPage = (html, address, onScreen) => {
   const link = resolveLink(address) ?? undefined;
   const { markup, scripts } = splitPage(html);
   const [base] = findElements(markup, /<base\s/gi, 1);
   const page = {
     html,
+    onScreen,
     markup,
     scripts,
     meta: readMetaTags(markup),
@@ -27,9 +28,10 @@ const openPage = (html, address) => {
  * A product page's `{ title, priceMinor, currency, imageUrl, category }`, each null when unknown, and up to
  * three `otherPrices` to choose from. A page that is about no single product gives nothing.
  * A price with no known currency is in hundredths.
+ * `onScreen` is for a page as a browser has drawn it, where what shows wins over metadata.
  */
-export const extractProduct = (html, url) => {
-  const page = openPage(String(html ?? ""), url);
+export const extractProduct = (html, url, { onScreen = false } = {}) => {
+  const page = openPage(String(html ?? ""), url, onScreen);
   const found = (isAmazon(page.url) ? readAmazon(page) : readShop(page)) ?? {};
   return {
     title: found.title || null,

@@ -18,7 +18,7 @@ const DEPARTMENTS = Object.entries({
     home, household, homewares?, furniture, kitchen*, cookware, tableware, drinkware, bedding, bed(?:room|s), bath(?:room)?, living room,
     d[eé]cor*, lighting, lamps?, rugs, sofas?, chairs, mattress*, garden*, appliances, diy, tools, cleaning, coffee (?:makers|machines),
     *möbel, wohnen, küche*, haushalt*, garten*, *lampen, *leuchten, baumarkt, maison, meubles?, mobilier, cuisine, jard[ií][nm]*, bricolage,
-    luminaires?, électroménager, hogar, muebles, cocina, electrodom*, casa, móveis, cozinha, eletrodom*, arredamento, cucina, giardino,
+    luminaires?, électroménager, hogar, muebles, cocina, electrodom*, casa, móveis, cozinha, eletrodom*, eletroport*, arredamento, cucina, giardino,
     elettrodom*, wonen, meubel*, keuken*, tuin, meble, kuchnia, ogród, nábytek, möbler, møbler, kök, mobilya, мебель, для дома,
     家具, キッチン, インテリア, 家居, 가구, 주방`,
   food: `
@@ -39,7 +39,7 @@ const NONE = wordList(
   "pets?, dogs?, cats?, beauty, health, automotive, tierbedarf, animalerie, mascotas",
 );
 const TRAIL =
-  /(?:class|id|aria-label|data-test\w*)=["'][^"'<>]{0,80}bread-?crumb/gi;
+  /(?:class|id|itemtype|aria-label|data-test\w*)=["'][^"'<>]{0,80}bread-?crumb/gi;
 
 const departmentOf = (name) =>
   NONE.test(name)
@@ -78,7 +78,7 @@ export const readCategory = (
   const found =
     categoryOf([...declared, meta.get("product:category") ?? ""]) ??
     inTrail(trail) ??
-    findElements(markup, TRAIL, 2)
+    findElements(markup, TRAIL, 4)
       .map((element) => inTrail(runsOf(element).map(({ text }) => text)))
       .find(Boolean);
   return found && found !== "none" ? found : null;

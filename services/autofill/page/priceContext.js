@@ -16,7 +16,7 @@ const STRUCK = anyOf(
 const UNTAXED = /(\b|_)(ex|excl\w{0,6}|without|no)[-_]*(vat|tax)/i;
 const ELSEWHERE = anyOf(
   /related|recommend|similar|up-?sell|cross-?sell|also-?(like|bought)|recently|accessor|carousel/,
-  /mini-?(cart|basket)|breadcrumb|product[-_]*(card|tile)/,
+  /mini-?(cart|basket)|breadcrumb|facet|product[-_]*(card|tile)/,
 );
 const SIDE_AMOUNT = anyOf(
   /shipping|delivery|install?ment|financ|klarna|afterpay|affirm|warranty|coupon/,
@@ -62,7 +62,7 @@ export const elementJudge = (heading) => {
   };
 };
 
-const SUM = /(\d ?[x×]( de)?|[+−]|^ ?[-–]|\b(over|above|under)) ?$/;
+const SUM = /(\d ?[x×]( de)?|[+−]|(^|\d\D{0,3}) ?[-–]|\b(over|above|under)) ?$/;
 const SIDE_NOTE =
   /^ *(off\b|shipping|delivery|cash ?back|or more|gift|[x×] ?\d)/;
 
@@ -96,6 +96,10 @@ export const judgeWords = ({ label, note, before, after }, { priced }) => {
       words.PER_MEASURE.test(note) ||
       words.MEASURE_LABEL.test(label) ||
       words.INSTALMENT.test(before) ||
-      words.DELIVERY.test(priced ? before : `${before} ${after}`),
+      words.DELIVERY.test(
+        priced
+          ? before || label.match(/^\S+$/)?.[0]
+          : `${label} ${before} ${after}`,
+      ),
   };
 };

@@ -1,4 +1,6 @@
+import intersection from "lodash/intersection";
 import uniqBy from "lodash/uniqBy";
+import { currenciesMarked } from "../../../utils/currencyMarks";
 import { toMinor } from "../../../utils/priceText";
 import { TAXED } from "./wording";
 
@@ -36,14 +38,16 @@ const REASONS = [
  */
 export const readPriceTag = (shown) => {
   const best = shown.find(({ sure }) => sure);
-  const beside = shown.filter(
-    (price) =>
-      price === best ||
-      (price.sure &&
-        !price.hidden &&
-        price.figure.mark &&
-        Math.abs(price.index - best.index) <= NEAR),
-  );
+  // A figure in another currency is the shop's conversion of the price.
+  const isBeside = ({ sure, hidden, figure: { mark }, index }) =>
+    sure &&
+    !hidden &&
+    mark &&
+    Math.abs(index - best.index) <= NEAR &&
+    (!best.figure.mark ||
+      intersection(currenciesMarked(mark), currenciesMarked(best.figure.mark))
+        .length > 0);
+  const beside = shown.filter((price) => price === best || isBeside(price));
   const givesWay = (one) =>
     beside.some(
       (other) =>

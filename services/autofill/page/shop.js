@@ -10,18 +10,15 @@ import { readProductArea } from "./productArea";
 import { showsOneProduct } from "./productSigns";
 import { readScriptOffers } from "./scriptState";
 
-const PRICE_TAGS = [
-  "product:sale_price",
-  "product:price",
-  "og:price",
-  "og:product:price",
-];
+const PRICE_TAGS = ["product:price", "og:price", "og:product:price"];
 
-const metaOffers = (meta) =>
-  PRICE_TAGS.map((name) => ({
-    amount: meta.get(`${name}:amount`) ?? meta.get(name),
-    currency: meta.get(`${name}:currency`),
-  })).filter(({ amount, currency }) => amount || currency);
+const metaOffers = (meta, names) =>
+  names
+    .map((name) => ({
+      amount: meta.get(`${name}:amount`) ?? meta.get(name),
+      currency: meta.get(`${name}:currency`),
+    }))
+    .filter(({ amount, currency }) => amount || currency);
 
 /** Those that the page is about: among several products, the one that has the page's name. */
 const ownProducts = (found, labels) => {
@@ -69,9 +66,13 @@ const readClaims = (page) => {
     }),
   );
   const sources = [linked, marked].map((found) => ownProducts(found, labels));
+  const regular = metaOffers(meta, PRICE_TAGS);
+  const sale = metaOffers(meta, ["product:sale_price"]);
   const offers = [
+    // With the regular price behind it, a sale price explains why other sources give that one.
+    sale.length ? [...sale, ...regular] : [],
     ...sources.map((products) => products.flatMap((product) => product.offers)),
-    metaOffers(meta),
+    regular,
   ];
   return {
     titles,
@@ -102,9 +103,7 @@ const chooseTitle = ({ titles, linkedName, heading, products }, priced) => {
   ].find(Boolean);
 };
 
-/** Any shop's product, or null if the page shows no sign of being about one. */
-export const readShop = (page) => {
-  const claims = readClaims(page);
+const readProduct = (page, claims) => {
   const { heading, products, offers, trail } = claims;
   const area = readProductArea(page.markup, heading.places);
   const price = choosePrice(page, offers, area);
@@ -140,4 +139,36 @@ export const readShop = (page) => {
       declared: products.flatMap(({ categories }) => categories),
     }),
   };
+};
+
+/** A single-page shop draws the next product and leaves the last one's metadata. This reads the page without it. */
+const readPastStaleClaims = (page, { titles, linkedName }) => {
+  const { meta, scripts, url } = page;
+  const markup = page.markup.slice(
+    Math.max(0, page.markup.search(/<body[\s>]/i)),
+  );
+  const { text } = findHeading(markup, [], shopNameRemover(page));
+  const isStale = (name) =>
+    text && name && Math.max(shareIn(text, name), shareIn(name, text)) < 0.9;
+  const staleLinked = isStale(linkedName);
+  const staleMeta =
+    isStale(titles[0]) &&
+    !meta.get("og:url")?.split("?")[0].endsWith(url?.pathname);
+  if (!staleLinked && !staleMeta) return null;
+  const drawn = {
+    ...page,
+    markup,
+    scripts: staleLinked ? [] : scripts,
+    meta: staleMeta ? new Map() : meta,
+  };
+  return readProduct(drawn, readClaims(drawn));
+};
+
+/** Any shop's product, or null if the page shows no sign of being about one. */
+export const readShop = (page) => {
+  const claims = readClaims(page);
+  return (
+    (page.onScreen && readPastStaleClaims(page, claims)) ||
+    readProduct(page, claims)
+  );
 };

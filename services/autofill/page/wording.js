@@ -80,7 +80,7 @@ export const BUY = wordList(`
 /** The whole heading, or a step in the address, of a page that shows prices and is no product. */
 export const CHECKOUT_OR_SEARCH = wordList(`
   (?:^|your |my |shopping )(?:cart|basket|bag)(?=\\W*(?:\\d.*)?$), ^checkout$, ^search$, search results?, results for, ^wishlist$,
-  warenkorb, einkaufswagen, suchergebnis*, ^suche$, (?:^|votre |mon )panier(?=\\W*$), résultats, ^recherche$,
-  (?:^|tu |su |mi |sua |seu |meu |tuo )(?:carrito|cesta|carrinho|carrello)(?: de (?:la )?compras?)?(?=\\W*$), resultados, ^buscar?$, risultati,
+  warenkorb, einkaufswagen, suchergebnis*, ^suche$, (?:^|votre |mon )panier(?=[\\W\\d]*$), résultats, ^recherche$,
+  (?:^|tu |su |mi |sua |seu |meu |tuo )(?:carrito|cesta|carrinho|carrello)(?: de (?:la )?compras?)?(?=[\\W\\d]*$), resultados, ^buscar?$, risultati,
   winkelwagen, winkelmand*, zoekresultaten, koszyk$, wyniki, košík$, varukorg*, handlekurv*, ^sepet(?:im)?$, ^корзина$,
   ショッピングカート, 検索結果, 购物车, 搜索结果, 장바구니`);

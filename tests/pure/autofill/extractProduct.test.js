@@ -1,36 +1,16 @@
 import { extractProduct } from "../../../services/autofill/extractProduct";
-
-const LINK = "https://shop.example/p/lamp";
-const NOTHING = {
-  title: null,
-  priceMinor: null,
-  currency: null,
-  imageUrl: null,
-  category: null,
-  otherPrices: [],
-};
-
-const page = (body, head = "") =>
-  `<html><head><title>Desk lamp | Shop</title>${head}</head><body>${body}</body></html>`;
-const meta = (tags) =>
-  Object.entries(tags)
-    .map(([name, value]) => `<meta property="${name}" content="${value}">`)
-    .join("");
-const jsonLd = (json) =>
-  `<script type="application/ld+json">${typeof json === "string" ? json : JSON.stringify(json)}</script>`;
-const lamp = (offers, more) => ({
-  "@type": "Product",
-  name: "Desk lamp",
-  offers,
-  ...more,
-});
-const usd = (price, more) => ({ price, priceCurrency: "USD", ...more });
-const shown = (markup, head) => page(`<h1>Desk lamp</h1>${markup}`, head);
-const card = (name, price) =>
-  `<li class="item"><a href="/p/${price}">${name}</a><p class="price">$${price}.00</p></li>`;
-const cards = [11, 12, 13, 14]
-  .map((price) => card(`Bulb ${price}`, price))
-  .join("");
+import {
+  card,
+  cards,
+  jsonLd,
+  lamp,
+  LINK,
+  meta,
+  NOTHING,
+  page,
+  shown,
+  usd,
+} from "./pages";
 
 test.each([
   ["JSON-LD", jsonLd(lamp(usd("45.50"), { image: [{ url: "/lamp.jpg" }] }))],
