@@ -9,13 +9,13 @@ export const MAX_PAGE_SIZE = 8 * 1024 * 1024;
 
 const openPage = (html, address, onScreen) => {
   const link = resolveLink(address) ?? undefined;
-  const { markup, scripts } = splitPage(html);
+  const { markup, scripts, jsonLd } = splitPage(html);
   const [base] = findElements(markup, /<base\s/gi, 1);
   const page = {
-    html,
     onScreen,
     markup,
     scripts,
+    jsonLd,
     meta: readMetaTags(markup),
     url: link && new URL(link),
     base: resolveLink(base?.attributes.href ?? "", link) ?? link,

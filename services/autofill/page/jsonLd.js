@@ -1,12 +1,19 @@
-import { readLooseJson } from "./looseJson";
+import { looseJsonReader } from "./looseJson";
 
-const MAX_JSON_LENGTH = 1_000_000;
+const MAX_JSON_LENGTH = 600_000;
+const MAX_BLOCKS = 50;
+const MAX_PRODUCTS = 40;
 const MAX_ENTRIES = 100;
 const PRODUCT =
   /(^|[/:,])(\w*Product(Group|Model)?|Book|Vehicle|Car|VideoGame|SoftwareApplication)(,|$)/i;
 const NOT_THE_PRICE = /ListPrice|Strikethrough|MSRP|Installment|Downpayment/i;
 
-const list = (value) => [value].flat(3).slice(0, MAX_ENTRIES).filter(Boolean);
+const list = (value) =>
+  Array.isArray(value)
+    ? value.slice(0, MAX_ENTRIES).flat(2).slice(0, MAX_ENTRIES).filter(Boolean)
+    : value
+      ? [value]
+      : [];
 const isText = (value) => typeof value === "string";
 const firstText = (value) =>
   list(value)
@@ -34,16 +41,16 @@ const termsOf = (offer) =>
       url: firstText(offer.url),
     }));
 
-const offersOf = (node) =>
-  list(node.offers ?? node.Offers ?? node.offer ?? node)
+const offersOf = (versions) =>
+  list(versions.map((node) => node.offers ?? node.Offers ?? node.offer ?? node))
     .flatMap((offer) => [offer, ...list(offer.offers)])
     .slice(0, MAX_ENTRIES)
     .flatMap(termsOf);
 
 const imagesOf = (node) =>
-  list(node.image).map((image) =>
-    firstText(image.contentUrl ?? image.url ?? image),
-  );
+  list(node.image)
+    .slice(0, 8)
+    .map((image) => firstText(image.contentUrl ?? image.url ?? image));
 
 const nameOf = (node) =>
   firstText(node.name ?? node.Name ?? node.item?.name ?? node);
@@ -52,8 +59,8 @@ const toProduct = (node) => {
   const versions = [node, ...list(node.hasVariant)];
   return {
     name: firstText(node.name ?? node.Name),
-    offers: versions.flatMap(offersOf),
-    images: versions.flatMap(imagesOf),
+    offers: offersOf(versions),
+    images: versions.slice(0, 4).flatMap(imagesOf),
     categories: list(node.category).map(nameOf).filter(Boolean),
   };
 };
@@ -62,19 +69,24 @@ const toProduct = (node) => {
  * What a page's JSON-LD describes: its `products` as `{ name, offers, images, categories }`,
  * the names in its breadcrumb `trail`, and the `types` of all that it holds.
  */
-export const readJsonLd = (scripts) => {
-  const nodes = scripts
-    .filter((script) => /^[^>]{0,300}ld(\+|&#x2B;|&#43;)json/i.test(script))
-    .slice(0, MAX_ENTRIES)
-    .map((script) => script.slice(script.indexOf(">") + 1, MAX_JSON_LENGTH))
-    .flatMap((json) => subjects(readLooseJson(json)));
+export const readJsonLd = (blocks) => {
+  const read = looseJsonReader();
+  let left = MAX_JSON_LENGTH;
+  const nodes = blocks
+    .slice(0, MAX_BLOCKS)
+    .flatMap((block) => {
+      const json = block.slice(0, left);
+      left -= json.length;
+      return subjects(read(json));
+    })
+    .slice(0, 4 * MAX_ENTRIES);
   const [trail] = nodes
     .map((node) => (node.breadcrumb?.itemListElement ? node.breadcrumb : node))
     .filter((node) => /BreadcrumbList/.test(typeOf(node)));
   return {
     products: nodes
       .filter((node) => PRODUCT.test(typeOf(node)))
-      .slice(0, MAX_ENTRIES)
+      .slice(0, MAX_PRODUCTS)
       .map(toProduct),
     trail: list(trail?.itemListElement).map(nameOf).filter(Boolean),
     types: nodes.map(typeOf).join(),

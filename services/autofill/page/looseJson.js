@@ -1,6 +1,8 @@
+const MAX_SALVAGED = 40_000;
+
 // A string ends only at a quote before punctuation or a line break, which lets stray quotes through.
 const TOKEN =
-  /"([^]*?)(?:(?<!\\)"(?=\s*[,:}\]]|[ \t]*[\r\n])|$)(\s*:)?|-?\d+(?:\.\d+)?|\b(?:null|true|false)\b|[{}[\]]/g;
+  /"([^]*?)(?:(?<!\\)"(?=\s*[,:}\]\r\n])|$)(\s*:)?|-?\d+(?:\.\d+)?|\b(?:null|true|false)\b|[{}[\]]/g;
 
 const unescape = (text) =>
   text.replace(/\\(?:u([\da-f]{4})|([nrt])|(.))/gi, (_, code, space, other) =>
@@ -30,13 +32,18 @@ const salvage = (text) => {
 };
 
 /**
- * Reads JSON as shops' templates write it: with raw line breaks, stray quotes, missing or
- * spare commas, or cut short. It takes one pass, where repair libraries backtrack.
+ * Gives a function that reads one page's JSON as shops' templates write it: with raw line breaks, stray
+ * quotes, missing or spare commas, or cut short. It takes one pass, where repair libraries backtrack.
  */
-export const readLooseJson = (text) => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return salvage(text.includes('"') ? text : text.replace(/&quot;/g, '"'));
-  }
+export const looseJsonReader = () => {
+  let left = MAX_SALVAGED;
+  return (json) => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      const text = json.slice(0, left);
+      left -= text.length;
+      return salvage(text.includes('"') ? text : text.replace(/&quot;/g, '"'));
+    }
+  };
 };

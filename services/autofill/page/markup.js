@@ -3,31 +3,58 @@ import { Parser } from "htmlparser2";
 // A loop over every character is too slow on Hermes. So native searches find the
 // places of interest, and only short stretches from there are tokenised.
 
-const OPAQUE = /<!--|<(script|style|svg)(?=[\s>])(?![^<>]*\/>)/gi;
+const OPAQUE = /<!--|<(script|style|svg)(?=[\s>])(?![^<>]{0,1000}\/>)/gi;
+const JSON_LD = /^[^>]*ld(\+|&#x2B;|&#43;)json/i;
 const ENDS = {
   comment: /-->/g,
   script: /<\/script\s*>/gi,
   style: /<\/style\s*>/gi,
   svg: /<\/svg\s*>/gi,
 };
+
+// Reading holds the phone's one thread, so each step has a limit that real pages stay within.
+const MAX_MARKUP = 1_500_000;
+const MAX_SCRIPTS = 2_500_000;
+const MAX_BLOCKS = 8000;
+const MAX_ELEMENTS = 3000;
+const MAX_DEPTH = 200;
 const ELEMENT_LENGTH = 6000;
 
-/** Separates a page's scripts from its markup, and drops styles, drawings and comments. */
+/** Separates a page into its `markup`, its `scripts` and its blocks of `jsonLd`, and drops styles, drawings and comments. */
 export const splitPage = (html) => {
   const parts = [];
   const scripts = [];
+  const blocks = [];
+  const room = { markup: MAX_MARKUP, scripts: MAX_SCRIPTS };
+  const take = (kind, start, end) => {
+    const text = html.slice(start, Math.min(end, start + room[kind]));
+    room[kind] -= text.length;
+    return text;
+  };
   let from = 0;
   OPAQUE.lastIndex = 0;
-  for (let open; (open = OPAQUE.exec(html));) {
+  for (
+    let open;
+    room.markup && parts.length < MAX_BLOCKS && (open = OPAQUE.exec(html));
+  ) {
     const kind = open[1]?.toLowerCase() ?? "comment";
     const end = ENDS[kind];
     end.lastIndex = open.index + 2;
     const close = end.exec(html);
-    parts.push(html.slice(from, open.index));
+    parts.push(take("markup", from, open.index));
     from = OPAQUE.lastIndex = close ? end.lastIndex : html.length;
-    if (kind === "script") scripts.push(html.slice(open.index, close?.index));
+    if (kind !== "script") continue;
+    // Metadata often comes last, after megabytes of state.
+    const script = html.slice(open.index, close?.index);
+    if (JSON_LD.test(script.slice(0, 300)))
+      blocks.push(script.slice(script.indexOf(">") + 1));
+    else scripts.push(take("scripts", open.index, open.index + script.length));
   }
-  return { markup: parts.join("") + html.slice(from), scripts };
+  return {
+    markup: parts.join("") + take("markup", from, html.length),
+    scripts: scripts.join(""),
+    jsonLd: blocks,
+  };
 };
 
 const HINTING = /^(class|id|data-(test|qa|auto|hook|cy|price-type).*)$/;
@@ -37,7 +64,8 @@ const hintsOf = (attributes) =>
   Object.keys(attributes)
     .filter((name) => HINTING.test(name))
     .map((name) => attributes[name].slice(0, 200))
-    .join(" ");
+    .join(" ")
+    .slice(0, 500);
 
 const INLINE =
   /^(a|b|bdi|big|del|em|font|i|ins|label|mark|s|small|span|strike|strong|su[bp]|u)$/;
@@ -59,12 +87,15 @@ export const readStretch = (markup, from, length, { single } = {}) => {
         attributes,
         hints: hintsOf(attributes),
         parent: open,
+        depth: (open?.depth ?? 0) + 1,
         at: from + parser.startIndex,
         first: runs.length,
         runs,
       };
       elements.push(open);
       if (!INLINE.test(name)) line += 1;
+      if (open.depth > MAX_DEPTH || elements.length > MAX_ELEMENTS)
+        parser.pause();
       run = null;
     },
     ontext(text) {
@@ -81,26 +112,43 @@ export const readStretch = (markup, from, length, { single } = {}) => {
     },
   });
   parser.end(markup.slice(from, from + length));
-  return { elements, runs };
+  return { elements, runs, length: parser.endIndex + 1 };
 };
 
 /** Where the first `limit` tags are that match a global pattern. */
 export const findTags = (markup, pattern, limit) => {
   const places = [];
+  let tries = 0;
   for (const { index } of markup.matchAll(pattern)) {
-    if (places.push(markup.lastIndexOf("<", index)) === limit) break;
+    const from = Math.max(0, index - ELEMENT_LENGTH);
+    const at = markup.slice(from, index + 1).lastIndexOf("<");
+    if (at >= 0) places.push(from + at);
+    if (++tries === limit) break;
   }
-  return places.filter((at) => at >= 0);
+  return places;
 };
 
-/** The first `limit` elements whose opening tag matches a global pattern. */
-export const findElements = (markup, pattern, limit) =>
-  findTags(markup, pattern, limit).flatMap((at) =>
-    readStretch(markup, at, ELEMENT_LENGTH, { single: true }).elements.slice(
-      0,
-      1,
-    ),
-  );
+/** The first `limit` elements whose opening tag matches a global pattern, as far as a `budget` of characters goes. */
+export const findElements = (
+  markup,
+  pattern,
+  limit,
+  budget = 3 * ELEMENT_LENGTH,
+) => {
+  const found = [];
+  let left = budget;
+  for (const at of findTags(markup, pattern, limit)) {
+    const allowed = Math.min(left, ELEMENT_LENGTH);
+    const {
+      elements: [element],
+      length,
+    } = readStretch(markup, at, allowed, { single: true });
+    if (element) found.push(element);
+    left -= element ? length : allowed;
+    if (left <= 0) break;
+  }
+  return found;
+};
 
 /** Whether an element is another, or has it inside. */
 export const holds = (outer, inner) => {
@@ -129,7 +177,7 @@ export const textOf = (element) =>
 /** Text with its entities decoded and its tags dropped, as metadata often has both. */
 export const plainText = (value) =>
   tidy(
-    readStretch(value, 0, 1000)
+    readStretch(value, 0, 500)
       .runs.map(({ text }) => text)
       .join(" "),
   );
@@ -146,9 +194,9 @@ export const isHidden = ({ name, attributes, hints }) =>
 
 /** The page's `<meta>` values by lower-case name. The first of each name wins. */
 export const readMetaTags = (markup) => {
-  const wanted = /<meta\s[^<]{0,600}?\b(og|product|twitter):/gi;
+  const wanted = /(?:property|name)=["']?(?:og|product|twitter):/gi;
   const values = new Map();
-  for (const { attributes } of findElements(markup, wanted, 80)) {
+  for (const { attributes } of findElements(markup, wanted, 80, 40_000)) {
     const name = (attributes.property ?? attributes.name)?.toLowerCase();
     const value = attributes.content?.trim();
     if (value && !values.has(name)) values.set(name, value);

@@ -4,6 +4,7 @@ import { findElements, findTags, textOf } from "./markup";
 const PRODUCT =
   /(?:itemtype|typeof)=["']?[^"'<>\s]{0,40}\b(?:Individual)?(?:Product|Book)\b/gi;
 const MAX_PRODUCTS = 8;
+const PROPERTY_BUDGET = 3000;
 
 const valueOf = (element) => {
   const { content, href, src, "data-src": lazy } = element.attributes;
@@ -18,6 +19,7 @@ const property = (markup, names, limit) =>
       "gi",
     ),
     limit,
+    PROPERTY_BUDGET,
   );
 
 const readProduct = (markup) => {

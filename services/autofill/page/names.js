@@ -1,5 +1,6 @@
 import escapeRegExp from "lodash/escapeRegExp";
 import maxBy from "lodash/maxBy";
+import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 import { findElements, isHidden, plainText, runsOf, tidy } from "./markup";
 
@@ -9,6 +10,7 @@ const OTHER_HEADINGS = [
   /(?:class|id)=["'][^"'<>]{0,80}(?:product|prod|item|goods|pdp)[-_]{0,2}(?:name|title)|itemprop=["']name/gi,
   /<h[23][\s>]/gi,
 ];
+const ECHO_REACH = 400_000;
 const UNSEEN = /sr-only|offscreen|offleft|visually|screen-?reader|tooltip/i;
 
 const wordsOf = (text) =>
@@ -36,7 +38,8 @@ export const shopNameRemover = ({ meta, url }) => {
     labels.join(""),
     labels
       .slice(0, -1)
-      .findLast((label) => !/^(co|com|org|net)$/.test(label)) ?? "",
+      .filter((label) => !/^(co|com|org|net)$/.test(label))
+      .pop() ?? "",
   ]
     .map(squeeze)
     .filter(Boolean);
@@ -79,17 +82,19 @@ const visibleText = (heading) => {
 
 /** The longest part of a title that the body shows as a text of its own, for pages with no headings. */
 const findEcho = (markup, titles) => {
-  const body = markup.search(/<body[\s>]/i);
+  const start = markup.search(/<body[\s>]/i);
+  const body = start < 0 ? "" : markup.slice(start, start + ECHO_REACH);
   const parts = titles.flatMap((title) => title.split(SEPARATOR).slice(0, 5));
-  const echoes = parts
-    .filter((text) => body >= 0 && text.length > 5)
+  const echoes = uniq(parts)
+    .filter((text) => text.length > 5 && text.length < 150)
+    .slice(0, 4)
     .map((text) => {
-      const found = markup
-        .slice(body)
-        .search(new RegExp(`>\\s*${escapeRegExp(text)}\\s*</(?!a>)`));
+      const found = body.search(
+        new RegExp(`>\\s*${escapeRegExp(text)}\\s*</(?!a>)`),
+      );
       return {
         text,
-        at: found < 0 ? -1 : markup.lastIndexOf("<", body + found),
+        at: found < 0 ? -1 : markup.lastIndexOf("<", start + found),
       };
     });
   return maxBy(

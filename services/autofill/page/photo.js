@@ -1,5 +1,5 @@
-import maxBy from "lodash/maxBy";
-import { resolveLink } from "../../../utils/links";
+import sortBy from "lodash/sortBy";
+import { MAX_LINK_LENGTH, resolveLink } from "../../../utils/links";
 import { findElements } from "./markup";
 import { shareIn } from "./names";
 
@@ -18,6 +18,7 @@ export const firstPhoto = (addresses, base) => {
     const written = address?.trim().replace(/&amp;/g, "&");
     const link =
       written &&
+      written.length <= MAX_LINK_LENGTH &&
       !/\{\{|\{width|^https?:\/*$/.test(written) &&
       resolveLink(written, base);
     const file = link && link.split("?")[0].split("/").pop();
@@ -29,7 +30,7 @@ export const firstPhoto = (addresses, base) => {
 /** The picture near the heading that is described or marked as the product's. */
 const findShownPhoto = (markup, anchor, name, base) => {
   const near = markup.slice(Math.max(0, anchor - 40_000), anchor + 40_000);
-  const pictures = findElements(near, /<img\s/gi, 80).flatMap(
+  const pictures = findElements(near, /<img\s/gi, 80, 60_000).flatMap(
     ({ attributes, hints }) => {
       const score =
         2 * shareIn(name, (attributes.alt ?? "").slice(0, 400)) +
@@ -39,11 +40,14 @@ const findShownPhoto = (markup, anchor, name, base) => {
           : 0);
       const sources = SOURCES.map((source) => attributes[source]);
       const largest = attributes.srcset?.split(/,\s+/).pop().split(" ")[0];
-      const link = score >= 1 && firstPhoto([...sources, largest], base);
-      return link ? [{ link, score }] : [];
+      return score >= 1 ? [{ addresses: [...sources, largest], score }] : [];
     },
   );
-  return maxBy(pictures, "score")?.link ?? null;
+  const likeliest = sortBy(pictures, ({ score }) => -score).slice(0, 8);
+  return firstPhoto(
+    likeliest.flatMap(({ addresses }) => addresses),
+    base,
+  );
 };
 
 /** The product's photo: one that the page declares, or else the one that it shows. */
@@ -51,7 +55,9 @@ export const choosePhoto = (
   { markup, meta, base },
   { products, anchor, title },
 ) => {
-  const [first = [], ...others] = products.map(({ images }) => images);
+  const [first = [], ...others] = products
+    .slice(0, 4)
+    .map(({ images }) => images.slice(0, 8));
   const declared = [
     ...first,
     ...["og:image", "og:image:secure_url", "og:image:url"].map((name) =>
@@ -63,6 +69,8 @@ export const choosePhoto = (
   ];
   const own = /logo/i.test(title)
     ? declared
-    : declared.filter((address) => !SITE_WIDE.test(address));
+    : declared.filter(
+        (address) => !SITE_WIDE.test(address?.slice(0, MAX_LINK_LENGTH)),
+      );
   return firstPhoto(own, base) ?? findShownPhoto(markup, anchor, title, base);
 };

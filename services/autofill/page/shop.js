@@ -37,13 +37,13 @@ const ownProducts = (found, labels) => {
 
 /** What the page says of itself: its titles, its heading and the products in its metadata. */
 const readClaims = (page) => {
-  const { markup, meta, scripts } = page;
+  const { markup, meta, jsonLd } = page;
   const withoutShop = shopNameRemover(page);
   const [tabTitle = ""] = findElements(markup, /<title[\s>]/gi, 1).map(textOf);
   const titles = [meta.get("og:title"), meta.get("twitter:title"), tabTitle]
     .map(withoutShop)
     .filter(Boolean);
-  const { products: described, trail, types } = readJsonLd(scripts);
+  const { products: described, trail, types } = readJsonLd(jsonLd);
   const linked = described.map((product) => ({
     ...product,
     name: withoutShop(product.name),
@@ -143,7 +143,7 @@ const readProduct = (page, claims) => {
 
 /** A single-page shop draws the next product and leaves the last one's metadata. This reads the page without it. */
 const readPastStaleClaims = (page, { titles, linkedName }) => {
-  const { meta, scripts, url } = page;
+  const { meta, jsonLd, url } = page;
   const markup = page.markup.slice(
     Math.max(0, page.markup.search(/<body[\s>]/i)),
   );
@@ -158,7 +158,7 @@ const readPastStaleClaims = (page, { titles, linkedName }) => {
   const drawn = {
     ...page,
     markup,
-    scripts: staleLinked ? [] : scripts,
+    jsonLd: staleLinked ? [] : jsonLd,
     meta: staleMeta ? new Map() : meta,
   };
   return readProduct(drawn, readClaims(drawn));

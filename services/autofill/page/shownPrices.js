@@ -111,7 +111,7 @@ const readFigures = ({ runs, judge }) => {
 };
 
 /** Whether two prices sit in cards of their own, each with a link. */
-const inCards = (one, other, links) =>
+const inCards = (one, other, linking) =>
   [
     [one, other],
     [other, one],
@@ -119,21 +119,24 @@ const inCards = (one, other, links) =>
     let card = own.element;
     while (card?.parent && !holds(card.parent, apart.element))
       card = card.parent;
-    return links.some((link) => holds(card, link));
+    return linking.has(card);
   });
 
 /** The same markup around different prices is a list of other products, if there are many or each has its link. */
 const findListed = (found, { elements }) => {
-  const links = elements.filter(
-    ({ name, attributes }) =>
-      name === "a" && /^[^#]/.test(attributes.href ?? ""),
-  );
+  const linking = new Set();
+  for (const element of elements) {
+    if (element.name !== "a" || !/^[^#]/.test(element.attributes.href ?? ""))
+      continue;
+    for (let up = element; up && !linking.has(up); up = up.parent)
+      linking.add(up);
+  }
   return Object.values(groupBy(found, "path"))
     .filter((alike) => {
       const other = alike.find(
         ({ figure }) => figure.whole !== alike[0].figure.whole,
       );
-      return other && (alike.length > 3 || inCards(alike[0], other, links));
+      return other && (alike.length > 3 || inCards(alike[0], other, linking));
     })
     .flat();
 };
