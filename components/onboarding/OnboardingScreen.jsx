@@ -15,6 +15,7 @@ import Heading from "../ui/Heading";
 import Note from "../ui/Note";
 import Section from "../ui/Section";
 import Text from "../ui/Text";
+import HowItWorks from "./HowItWorks";
 
 const finish = (values) => {
   // Not awaited: the prompt may never be answered.
@@ -44,6 +45,7 @@ const OnboardingScreen = () => {
           leave={null}
           footer={<Button label={t("onboarding.start")} onPress={submitForm} />}
         >
+          <HowItWorks />
           <Heading>{t("onboarding.headline")}</Heading>
           <Text tone="muted">{t("onboarding.pitch")}</Text>
           <Section>

@@ -1,6 +1,6 @@
 import { router, Stack } from "expo-router";
 import { useEffect } from "react";
-import { onHandOver } from "../../services/incoming/handOver";
+import { onExtensionShare } from "../../services/incoming/extension";
 import useUndoAnnouncements from "./useUndoAnnouncements";
 import ActionMenu from "../ui/ActionMenu";
 import useReminderLinks from "./useReminderLinks";
@@ -8,7 +8,7 @@ import useReminderLinks from "./useReminderLinks";
 const AppStack = () => {
   useReminderLinks();
   useUndoAnnouncements();
-  useEffect(() => onHandOver((route) => router.push(route)), []);
+  useEffect(() => onExtensionShare((route) => router.push(route)), []);
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>

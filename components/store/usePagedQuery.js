@@ -1,6 +1,6 @@
-import { useFocusEffect } from "expo-router";
 import { useMemo, useState } from "react";
 import { createPager } from "../../services/sync/pager";
+import useWhileFocused from "./useWhileFocused";
 
 /**
  * Like `useQuery`, for a query that takes `limit` and `offset`. Gives `{ rows, loadMore }`.
@@ -16,7 +16,7 @@ const usePagedQuery = (query, args = {}) => {
       ),
     [query, key],
   );
-  useFocusEffect(pager.start);
+  useWhileFocused(pager.start);
 
   if (result.error) throw result.error;
   return {

@@ -1,7 +1,7 @@
-import { useFocusEffect } from "expo-router";
 import isEqual from "lodash/isEqual";
 import { useCallback, useState } from "react";
 import { watch } from "../../services/sync/live";
+import useWhileFocused from "./useWhileFocused";
 
 /**
  * The result of `query(db, args)`, kept current while the screen is in front, and undefined
@@ -11,7 +11,7 @@ const useQuery = (query, args = {}) => {
   const [result, setResult] = useState({});
   const key = JSON.stringify(args);
 
-  useFocusEffect(
+  useWhileFocused(
     useCallback(
       () =>
         watch(

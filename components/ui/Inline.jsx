@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 8,
     rowGap: 4,
+    maxWidth: "100%",
   },
   spread: { justifyContent: "space-between" },
 });

@@ -18,7 +18,7 @@ const Note = ({
 );
 
 const styles = StyleSheet.create({
-  note: { flexDirection: "row", gap: 8 },
+  note: { flexDirection: "row", gap: 8, maxWidth: "100%" },
   text: { flexShrink: 1 },
 });
 

@@ -1,4 +1,6 @@
 export default {
+  picture: "A tempting thing, then an hourglass, then money kept that grows",
+  steps: { stash: "Stash it", wait: "Wait", decide: "Then decide" },
   headline: "Want it? Wait a little first.",
   pitch:
     "Stash a tempting purchase, let it cool down, then buy it or skip it. What you skip adds up as money kept.",

@@ -1,6 +1,7 @@
 import axe from "axe-core";
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { findClipped } from "./support/clipping.mjs";
 import { takeTour, TOURS } from "./support/tour.mjs";
 
 const WCAG_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
@@ -16,39 +17,30 @@ const findViolations = async (page) => {
   );
 };
 
-// Text and controls that stick out of the window or of their own box.
-const findClipped = (page) =>
-  page.evaluate(() =>
-    Array.from(
-      document.querySelectorAll(
-        "[dir=auto], input, [role=button], [role=radio], [role=tab]",
-      ),
-    )
-      .filter((element) => {
-        const { left, right, width } = element.getBoundingClientRect();
-        if (width === 0) return false;
-        const spills =
-          element.dir === "auto" &&
-          element.tagName !== "INPUT" &&
-          getComputedStyle(element).textOverflow !== "ellipsis" &&
-          element.scrollWidth > element.clientWidth + 1;
-        return left < -1 || right > innerWidth + 1 || spills;
-      })
-      .map((element) => `clipped: ${element.textContent || element.ariaLabel}`),
-  );
-
 const CHECKS = [
-  ["meets WCAG AA in the light theme", "light", findViolations],
-  ["meets WCAG AA in the dark theme", "dark", findViolations],
-  ["clips nothing at 320 wide with text at 200%", "largeText", findClipped],
+  [
+    "meets WCAG AA and clips nothing in the light theme",
+    "light",
+    [findViolations, findClipped],
+  ],
+  [
+    "meets WCAG AA and clips nothing on a tablet, in the dark theme",
+    "tablet",
+    [findViolations, findClipped],
+  ],
+  ["clips nothing at 320 wide", "narrow", [findClipped]],
+  ["clips nothing at 320 wide with text at 200%", "largeText", [findClipped]],
 ];
 
 for (const tour of TOURS) {
-  for (const [claim, look, find] of CHECKS) {
+  for (const [claim, look, finders] of CHECKS) {
     test(`${tour} ${claim}`, async () => {
       const faults = [];
       const errors = await takeTour(tour, look, async (stop, { page }) => {
-        faults.push(...(await find(page)).map((fault) => `${stop}: ${fault}`));
+        for (const find of finders)
+          faults.push(
+            ...(await find(page)).map((fault) => `${stop}: ${fault}`),
+          );
       });
       assert.deepEqual([...faults, ...errors], []);
     });

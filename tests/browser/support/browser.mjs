@@ -18,10 +18,10 @@ const findChromium = () =>
     )
     .find(existsSync);
 
-/** Serves `dist/` as a plain static server would. */
-const serveDist = async () => {
+/** Serves a build as a plain static server would. */
+const serveDist = async (dist) => {
   const server = createServer((request, response) =>
-    serve(request, response, { public: "dist" }),
+    serve(request, response, { public: dist }),
   );
   await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
   return {
@@ -51,10 +51,10 @@ const transferDatabase = async (replacement) => {
 
 /**
  * A fresh profile with the app's server. With `now`, the page's clock starts there and
- * `page.clock` moves it. Other options go to Playwright. Uncaught errors collect in `errors`.
+ * `page.clock` moves it. `dist` is the build's folder. Other options go to Playwright. Uncaught errors collect in `errors`.
  */
-export const openBrowser = async ({ now, ...options } = {}) => {
-  const server = await serveDist();
+export const openBrowser = async ({ now, dist = "dist", ...options } = {}) => {
+  const server = await serveDist(dist);
   const profile = mkdtempSync(join(tmpdir(), "cooldown-profile-"));
   const context = await chromium.launchPersistentContext(profile, {
     executablePath: findChromium(),
