@@ -5,6 +5,7 @@ import { useTheme } from "react-native-paper";
 import { categoryKey } from "../../rules/categories";
 import { fileUri } from "../../services/photos/files";
 import report from "../../services/device/report";
+import { lightPalette } from "../../utils/palette";
 import useCategory from "../store/useCategory";
 import { RADIUS } from "../Theme";
 import Icon from "../ui/Icon";
@@ -29,6 +30,7 @@ const usePhotoUri = (name) => {
 const Photo = ({ item, size, width }) => {
   const { colors } = useTheme();
   const uri = usePhotoUri(item.imageUri);
+  const [brokenUri, setBrokenUri] = useState(null);
   const icon =
     CATEGORY_ICONS[categoryKey(useCategory(item.categoryId))] ??
     "pricetag-outline";
@@ -40,8 +42,7 @@ const Photo = ({ item, size, width }) => {
       aria-hidden
       style={[styles.frame, shape, { backgroundColor: colors.track }]}
     >
-      <Icon name={icon} size={Math.min(40, (size ?? width) / 2)} />
-      {uri && (
+      {uri && uri !== brokenUri ? (
         <Image
           testID="item-photo"
           accessibilityLabel=""
@@ -49,8 +50,11 @@ const Photo = ({ item, size, width }) => {
           recyclingKey={uri}
           cachePolicy="memory"
           contentFit="cover"
-          style={StyleSheet.absoluteFill}
+          onError={() => setBrokenUri(uri)}
+          style={[StyleSheet.absoluteFill, styles.picture]}
         />
+      ) : (
+        <Icon name={icon} size={Math.min(40, (size ?? width) / 2)} />
       )}
     </View>
   );
@@ -58,6 +62,8 @@ const Photo = ({ item, size, width }) => {
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  // Shops draw their cut-outs for a light ground, in the dark theme too.
+  picture: { backgroundColor: lightPalette.card },
 });
 
 export default Photo;

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { RADIUS } from "../Theme";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -12,7 +13,15 @@ const TextLink = ({ label, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  link: { marginVertical: -10, alignSelf: "flex-start", maxWidth: "100%" },
+  link: {
+    marginVertical: -10,
+    paddingVertical: 10,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.chip,
+    alignSelf: "flex-start",
+    flexShrink: 1,
+  },
 });
 
 export default TextLink;

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { QUESTIONS, strongestDoubt } from "../../rules/worthIt";
 import { saveAnswers } from "../../services/commands/answers";
 import { feel } from "../../services/device/haptics";
@@ -52,7 +53,7 @@ const DoubtCard = ({ item }) => {
         answers && <Text weight="semibold">{noDoubtLine(item)}</Text>
       )}
       <Inline spread>
-        <Inline aria-live="polite" style={{ columnGap: 4, flexShrink: 1 }}>
+        <Inline aria-live="polite" style={styles.score}>
           {asked && !answered && (
             <Text variant="small" tone="muted">
               {t(`worthIt.said.${answers[asked]}`)}
@@ -73,5 +74,7 @@ const DoubtCard = ({ item }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ score: { columnGap: 4, flexShrink: 1 } });
 
 export default DoubtCard;

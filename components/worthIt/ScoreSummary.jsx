@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { isActive } from "../../rules/item";
 import { strongestDoubt } from "../../rules/worthIt";
 import { t } from "../../utils/i18n";
@@ -8,14 +8,17 @@ import useQuestionWords from "../item/useQuestionWords";
 import Card from "../ui/Card";
 import Heading from "../ui/Heading";
 import Inline from "../ui/Inline";
+import { useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
-import useIsCramped from "../ui/useIsCramped";
 import AnswerChips from "./AnswerChips";
 import Breakdown from "./Breakdown";
 import Changes from "./Changes";
 import RetakeLink from "./RetakeLink";
 import ScoreRing from "./ScoreRing";
 import { noDoubtLine } from "./wording";
+
+// In less room than this, the headline goes under the ring.
+const RING_BESIDE_WIDTH = 300;
 
 /**
  * A scored item's card, led by its strongest doubt. `onChange` gets the key of a tapped answer.
@@ -24,13 +27,14 @@ import { noDoubtLine } from "./wording";
 const ScoreSummary = ({ item, isResult, onChange, children }) => {
   const words = useQuestionWords(item);
   const [showsPoints, setShowsPoints] = useState(false);
-  const isCramped = useIsCramped();
+  const isStacked =
+    useWindowDimensions().width / useFontScale() < RING_BESIDE_WIDTH;
   const doubt = strongestDoubt(item.answers);
   const score = item.worthItScore;
 
   return (
     <Card>
-      <View style={isCramped ? styles.stacked : styles.lead}>
+      <View style={isStacked ? styles.stacked : styles.lead}>
         <ScoreRing score={score} isResult={isResult} />
         <View style={styles.words}>
           <Heading
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
   lead: { flexDirection: "row", alignItems: "center", gap: 14 },
   stacked: { gap: 8 },
   words: { flexShrink: 1, gap: 2 },
-  links: { rowGap: 20 },
+  links: { rowGap: 12 },
 });
 
 export default ScoreSummary;

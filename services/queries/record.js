@@ -5,23 +5,16 @@ import { readSpending } from "./spending";
 
 // How the user's earlier buys turned out.
 
-const gladShare = async (db, where, values) => {
-  const share = await one(
-    db,
-    `SELECT count(*) AS answered, total(regret = 'glad') AS glad,
-       total(regret = 'regret') AS regret
-     FROM items WHERE regret IS NOT NULL AND ${where}`,
-    values,
-  );
-  return share.answered >= MIN_REGRET_ANSWERS ? share : null;
-};
-
-export const readCategoryRecord = (db, { categoryId }) =>
-  gladShare(db, "categoryId = ?", [categoryId]);
-
-export const readScoreRecord = (db, { score }) => {
+/** Among buys in a score's band. Null with too few answers to say anything. */
+export const readScoreRecord = async (db, { score }) => {
   const { min, max } = scoreBand(score);
-  return gladShare(db, "worthItScore BETWEEN ? AND ?", [min, max]);
+  const record = await one(
+    db,
+    `SELECT count(*) AS answered, total(regret = 'glad') AS glad, total(regret = 'regret') AS regret
+     FROM items WHERE regret IS NOT NULL AND worthItScore BETWEEN ? AND ?`,
+    [min, max],
+  );
+  return record.answered >= MIN_REGRET_ANSWERS ? record : null;
 };
 
 const readRecentBuys = (db, categoryId) =>

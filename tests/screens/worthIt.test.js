@@ -222,6 +222,16 @@ test("an unaffordable 80 leads with that, ends on the wait, and is never bare in
   see("Can't afford it");
 });
 
+test("the result gives the price in hours of work and as a share of the goal", async () => {
+  await seed();
+  sqlite.handle.exec(`UPDATE settings SET payMinor = 2200, payCurrency = 'USD',
+    goalName = 'Lisbon in May', goalMinor = 120000, goalCurrency = 'USD',
+    goalSetAt = '2027-01-01T12:00:00.000Z', goalSetOn = '2027-01-01'`);
+  await openQuestions({ priceMinor: 34900 });
+  await answer(FIFTY);
+  ["About 16 hours of your work", "29% of Lisbon in May"].forEach(see);
+});
+
 test.each([
   [1 / 24, /^Parked until 1:00\sPM$/],
   [1, "Parked until tomorrow"],
