@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Button as PaperButton, useTheme } from "react-native-paper";
 import { FONTS, GUTTER, RADIUS, TOUCH } from "../Theme";
-import Icon from "./Icon";
+import Icon, { iconOrder } from "./Icon";
 import { asCaption } from "./platform";
 import Text, { TYPE } from "./Text";
 import Touchable from "./Touchable";
@@ -48,7 +48,10 @@ const Button = ({
         rippleColor={colors.pressed}
         onPress={press}
         style={frame}
-        contentStyle={border ? styles.insideBorder : styles.content}
+        contentStyle={[
+          border ? styles.insideBorder : styles.content,
+          iconOrder(icon),
+        ]}
         labelStyle={[TYPE.body, styles.paperLabel]}
       >
         {label}
@@ -63,7 +66,7 @@ const Button = ({
       style={[styles.padded, frame]}
       {...props}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, iconOrder(icon)]}>
         {picture}
         <Text weight="semibold" tone={tone} center style={styles.label}>
           {label}

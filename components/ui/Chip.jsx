@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Chip as PaperChip, useTheme } from "react-native-paper";
 import { FONTS, RADIUS } from "../Theme";
-import Icon from "./Icon";
+import Icon, { iconOrder } from "./Icon";
 import { useFontScale } from "./platform";
 import Text, { TYPE } from "./Text";
 import Touchable from "./Touchable";
@@ -39,7 +39,7 @@ const Control = ({ label, text, icon, tone, onPress, style, ...props }) => {
   ];
   const picture = icon && <Icon name={icon} size={16} tone={tone} />;
 
-  if (useFitsPaper(text ?? label, props)) {
+  if (useFitsPaper(text ?? label, props) && !iconOrder(icon)) {
     return (
       <PaperChip
         compact
@@ -61,7 +61,7 @@ const Control = ({ label, text, icon, tone, onPress, style, ...props }) => {
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[frame, styles.line]}>
+      <View style={[frame, styles.line, iconOrder(icon)]}>
         {picture}
         <Text variant="small" weight="semibold" tone={tone} style={styles.text}>
           {text ?? label}
