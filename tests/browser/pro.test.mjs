@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { seedLists } from "../support/proData.js";
 import { openBrowser } from "./support/browser.mjs";
+import { visitUnconfirmed } from "./support/pro.mjs";
 
 test("Pro on web: offline refusal, a purchase that survives a reload, dragging and a typed date", async (t) => {
   const app = await openBrowser();
@@ -20,9 +21,10 @@ test("Pro on web: offline refusal, a purchase that survives a reload, dragging a
 
   await app.visit("/screens/Lists");
   const { mouse } = app.page;
-  const { x, y, width, height } = await app.page
-    .getByTestId("list-Default")
-    .boundingBox();
+  const row = app.page.getByTestId("list-Default");
+  // Unlike the bare mouse, this waits until the new screen takes touches.
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
   await mouse.move(x + width - 24, y + height / 2);
   await mouse.down();
   await mouse.move(x + width - 24, y + 2.6 * height, { steps: 8 });
@@ -45,4 +47,15 @@ test("Pro on web: offline refusal, a purchase that survives a reload, dragging a
   await app.text("February 2024").waitFor();
   await app.button("Train").waitFor();
   assert.deepEqual(app.errors, []);
+});
+
+test("an unconfirmed plan comes back with the browser's connection", async (t) => {
+  const app = await openBrowser();
+  t.after(app.close);
+  await app.seed([]);
+  await visitUnconfirmed(app, "/Settings");
+  await app.context.setOffline(true);
+  await app.page.evaluate(() => delete navigator.onLine);
+  await app.context.setOffline(false);
+  await app.text("Pro is active").waitFor();
 });

@@ -1,6 +1,6 @@
 import { SHOPPER } from "../support/tour.mjs";
 import { seedLists } from "../../support/proData.js";
-import { setPlan } from "../support/pro.mjs";
+import { setPlan, visitUnconfirmed } from "../support/pro.mjs";
 
 const LONG_NAME = "Hochleistungskopfhörerverstärker & cable";
 
@@ -59,4 +59,10 @@ export default async (app, stop) => {
   await app.visit("/Spending");
   await app.text("By category").waitFor();
   await stop("spending-lapsed");
+
+  await visitUnconfirmed(app, "/screens/Paywall");
+  await stop("paywall-unconfirmed");
+  await app.visit("/Spending");
+  await app.button("Check again").waitFor();
+  await stop("spending-unconfirmed");
 };
