@@ -77,17 +77,26 @@ export const openBrowser = async ({ now, dist = "dist", ...options } = {}) => {
     await page.getByRole("heading").first().waitFor();
   };
 
-  /** Closes the app and hands its database to `change`, as a better-sqlite3 handle. */
-  const editDatabase = async (change) => {
+  /** Closes the app and replaces its database file with `change(bytes)`. */
+  const editDatabaseFile = async (change) => {
     if (page.url() === "about:blank") await visit();
     await page.goto(`${server.origin}/metadata.json`);
-    const db = new Database(
+    const bytes = change(
       Buffer.from(await page.evaluate(transferDatabase), "base64"),
     );
-    const result = change(db);
     // The app's worker lets go of the file a moment after its page has gone.
     await page.waitForTimeout(300);
-    await page.evaluate(transferDatabase, db.serialize().toString("base64"));
+    await page.evaluate(transferDatabase, bytes.toString("base64"));
+  };
+
+  /** The same, with a better-sqlite3 handle. Gives what `change` gives. */
+  const editDatabase = async (change) => {
+    let result;
+    await editDatabaseFile((bytes) => {
+      const db = new Database(bytes);
+      result = change(db);
+      return db.serialize();
+    });
     return result;
   };
 
@@ -98,6 +107,7 @@ export const openBrowser = async ({ now, dist = "dist", ...options } = {}) => {
     origin: server.origin,
     visit,
     editDatabase,
+    editDatabaseFile,
     /** Onboards and adds brief items (see `tests/support/seed.js`). Returns their rows. */
     seed: (items) =>
       editDatabase((db) => seedItems(db, items, now ?? Date.now())),
