@@ -35,11 +35,16 @@ const Button = ({
     fill && { backgroundColor: colors[fill] },
     border && [styles.outlined, { borderColor: colors[border] }],
     disabled && styles.disabled,
-    style,
   ];
   const picture = icon && <Icon name={icon} size={20} tone={tone} />;
 
   if (useFitsPaper(label, { caption, ...props })) {
+    // Space outside the ripple would take no taps.
+    const {
+      paddingHorizontal = GUTTER,
+      minHeight = TOUCH,
+      ...outer
+    } = StyleSheet.flatten(style) ?? {};
     return (
       <PaperButton
         accessibilityLabel={label}
@@ -47,12 +52,13 @@ const Button = ({
         textColor={colors[tone]}
         rippleColor={colors.pressed}
         onPress={press}
-        style={frame}
-        contentStyle={[
-          border ? styles.insideBorder : styles.content,
-          iconOrder(icon),
+        style={[frame, outer]}
+        contentStyle={[{ minHeight }, iconOrder(icon)]}
+        labelStyle={[
+          TYPE.body,
+          styles.paperLabel,
+          !icon && { marginHorizontal: paddingHorizontal },
         ]}
-        labelStyle={[TYPE.body, styles.paperLabel]}
       >
         {label}
       </PaperButton>
@@ -63,7 +69,7 @@ const Button = ({
       label={label}
       caption={caption}
       onPress={press}
-      style={[styles.padded, frame]}
+      style={[styles.padded, frame, style]}
       {...props}
     >
       <View style={[styles.line, iconOrder(icon)]}>
@@ -89,8 +95,6 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1 },
   disabled: { opacity: 0.45 },
-  content: { minHeight: TOUCH },
-  insideBorder: { minHeight: TOUCH - 2 },
   paperLabel: {
     fontFamily: FONTS.semibold,
     marginHorizontal: GUTTER,
