@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -8,
     paddingHorizontal: 8,
     borderRadius: RADIUS.chip,
-    alignSelf: "flex-start",
+    alignSelf: "baseline",
     flexShrink: 1,
   },
 });

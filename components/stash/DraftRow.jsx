@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     paddingRight: 4,
   },
-  open: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  open: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
 
 export default DraftRow;

@@ -1,8 +1,8 @@
+import { StyleSheet, View } from "react-native";
 import { t } from "../../utils/i18n";
 import useOverview from "../store/useOverview";
 import Chip from "../ui/Chip";
 import Choices from "../ui/Choices";
-import Inline from "../ui/Inline";
 import useActionMenu from "../ui/useActionMenu";
 
 const MOST_CHIPS = 4;
@@ -19,13 +19,15 @@ const ListFilter = ({ value, onChange }) => {
   ];
   if (lists.length <= MOST_CHIPS) {
     return (
-      <Choices
-        hideLabel
-        label={t("pro.lists.list")}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
+      <View style={styles.choices}>
+        <Choices
+          hideLabel
+          label={t("pro.lists.list")}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
     );
   }
 
@@ -38,15 +40,15 @@ const ListFilter = ({ value, onChange }) => {
       })),
     );
   return (
-    <Inline>
-      <Chip
-        icon="funnel-outline"
-        label={options.find((option) => option.value === value).label}
-        hint={t("stash.chooseList")}
-        onPress={choose}
-      />
-    </Inline>
+    <Chip
+      icon="funnel-outline"
+      label={options.find((option) => option.value === value).label}
+      hint={t("stash.chooseList")}
+      onPress={choose}
+    />
   );
 };
+
+const styles = StyleSheet.create({ choices: { flexShrink: 1 } });
 
 export default ListFilter;

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { FREE_LIMIT } from "../../rules/tier";
+import { FREE_LIMIT, hasRoom } from "../../rules/tier";
 import { t } from "../../utils/i18n";
 import MoneyKept from "../kept/MoneyKept";
 import NotificationBanner from "../reminders/NotificationBanner";
@@ -9,14 +9,16 @@ import Screen from "../shell/Screen";
 import useOverview from "../store/useOverview";
 import { GUTTER, RADIUS } from "../Theme";
 import Button from "../ui/Button";
+import Inline from "../ui/Inline";
 import Tabs from "../ui/Tabs";
 import useArrival from "../ui/useArrival";
 import useColumnMargin from "../ui/useColumnMargin";
 import LastWeekCard from "../weekly/LastWeekCard";
+import Counts from "./Counts";
+import DraftRow from "./DraftRow";
 import EmptyList from "./EmptyList";
 import HistoryFilters from "./HistoryFilters";
 import ListFilter from "./ListFilter";
-import LooseEnds from "./LooseEnds";
 import StashEmpty from "./StashEmpty";
 import StashList from "./StashList";
 import useStashView from "./useStashView";
@@ -25,6 +27,7 @@ const StashScreen = () => {
   // The counts mostly change while Stash is behind another screen, which should paint first.
   const counts = useDeferredValue(useOverview("counts"));
   const pro = useOverview("pro");
+  const [oldestDraft] = useOverview("drafts");
   const margin = useColumnMargin();
   const { tab, list, order, lastAddedId, showTab, showList, showPrompts } =
     useStashView(counts);
@@ -35,6 +38,7 @@ const StashScreen = () => {
     outcome: null,
   });
 
+  const isHistory = tab === "history";
   const tabs = [
     { value: "waiting", label: t("stash.tabs.waiting") },
     {
@@ -64,17 +68,29 @@ const StashScreen = () => {
         filters={{
           listId: list?.id,
           ...order,
-          ...(tab === "history" && historyFilters),
+          ...(isHistory && historyFilters),
         }}
         header={
           <>
             <MoneyKept />
             <LastWeekCard />
             <NotificationBanner />
-            <Tabs tabs={tabs} value={tab} onChange={showTab} />
-            <ListFilter value={list?.id ?? null} onChange={showList} />
-            {tab !== "history" && <LooseEnds onShowPrompts={showPrompts} />}
-            {tab === "history" && counts.decided > 0 && (
+            <View>
+              <Tabs tabs={tabs} value={tab} onChange={showTab} />
+              <Inline style={styles.chips}>
+                <ListFilter value={list?.id ?? null} onChange={showList} />
+                {!isHistory && (
+                  <Counts
+                    prompts={counts.prompts}
+                    onShowPrompts={showPrompts}
+                  />
+                )}
+              </Inline>
+            </View>
+            {!isHistory && oldestDraft && hasRoom(pro, counts.active) && (
+              <DraftRow canStart draft={oldestDraft} />
+            )}
+            {isHistory && counts.decided > 0 && (
               <HistoryFilters
                 filters={historyFilters}
                 onChange={setHistoryFilters}
@@ -102,6 +118,7 @@ const StashScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  chips: { paddingTop: 6, rowGap: 0 },
   // The last row scrolls clear of the Add button.
   footer: { height: 72 },
   add: {
