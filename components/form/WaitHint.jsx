@@ -34,7 +34,7 @@ const WaitHint = ({ editor: { form, item } }) => {
     { ...price, cooldownMinutes: readWait(values) },
     pattern,
   );
-  if (!minutes) return null;
+  if (!minutes || item.state === "ready") return null;
 
   const reason = pattern ? patternFact(pattern).text : t("form.biggerBuys");
   const wait = waitLength(minutes);

@@ -10,6 +10,7 @@ import ReadStatus from "../form/ReadStatus";
 import WaitHint from "../form/WaitHint";
 import PriceField from "../inputs/PriceField";
 import WaitField from "../inputs/WaitField";
+import { GAP, GUTTER } from "../Theme";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Note from "../ui/Note";
@@ -87,7 +88,7 @@ const ShareFields = ({ editor, badPrice, children }) => {
 };
 
 const styles = StyleSheet.create({
-  more: { alignSelf: "flex-start", paddingHorizontal: 0 },
+  more: { alignSelf: "flex-start", marginLeft: -GUTTER, marginTop: -GAP },
 });
 
 export default ShareFields;

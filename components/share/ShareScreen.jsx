@@ -14,6 +14,7 @@ import Button from "../ui/Button";
 import ShareCard from "./ShareCard";
 import ShareFields from "./ShareFields";
 import ShareLimit from "./ShareLimit";
+import useLeaveSheets from "./useLeaveSheets";
 import useShareSave from "./useShareSave";
 
 /** The compact sheet, for the share action and the extension. A link that is a draft continues it. */
@@ -38,15 +39,22 @@ const ShareScreen = () => {
   // Saving into the last free slot fills the stash too, which is no news.
   if (isFull !== wasFull && !form.isSubmitting) setWasFull(isFull);
 
+  const leave = useLeaveSheets();
+  const keepAndLeave = async (decideId) => {
+    if (await keepAll()) leave(decideId);
+  };
+  const limit = <ShareLimit isKept={isKept} onLeave={keepAndLeave} />;
+
   return (
     <FormikProvider value={form}>
       <Screen
         sheet
         title={t("form.addTitle")}
-        leave="close"
         scrollRef={editor.scrollRef}
         footer={
-          !isKept && (
+          isKept ? (
+            limit
+          ) : (
             <Button
               label={t("common.save")}
               locked={form.isSubmitting}
@@ -55,13 +63,11 @@ const ShareScreen = () => {
           )
         }
       >
-        {(wasFull || isKept) && (
-          <ShareLimit isKept={isKept} keepAll={keepAll} />
-        )}
         {isKept ? (
           <ShareCard editor={editor} open={{}} />
         ) : (
           <>
+            {wasFull && limit}
             <ShareFields editor={editor} badPrice={share.badPrice}>
               {!wasFull && <SaveNote editor={editor} />}
             </ShareFields>

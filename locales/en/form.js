@@ -12,7 +12,7 @@ export default {
   pricesFound: { one: "Price on the page", other: "Which price is right?" },
   choosePhoto: "Choose photo",
   changePhoto: "Change photo",
-  removePhoto: "Remove",
+  removePhoto: "Remove photo",
   photoLoading: "Loading the photo…",
   photoFailed: "Couldn't use that photo. Try another.",
   category: "Category",

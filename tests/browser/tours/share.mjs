@@ -36,7 +36,7 @@ export default async (app, stop) => {
     await app.button("Save").click();
     await stop("share-kept");
 
-    await app.visit("/screens/ItemForm?id=headphones");
+    await app.visit("/screens/ItemForm?id=overshirt");
     await app.radio("1 day").click();
     await stop("form-edit");
   } finally {

@@ -70,7 +70,7 @@ describe("with room", () => {
     await choose("Home");
     await tap("More details");
     expect(valueOf("Link")).toBe(shop.lamp);
-    await tap("Remove");
+    await tap("Remove photo");
     await tap("Save");
     expect(rowsOf("items")).toMatchObject([
       {
