@@ -7,7 +7,7 @@ export default async (app, stop) => {
   try {
     await app.page.clock.setSystemTime(NOW + 11 * 3_600_000);
     await share({ url: `${shop.origin}/headphones` });
-    await app.page.locator("img[src^='blob:']").waitFor();
+    await app.button("Category: Electronics").waitFor();
     await stop("share");
     await app.button("Category: Electronics").click();
     await stop("share-category");
