@@ -1,4 +1,5 @@
 import OpenError from "./OpenError";
+import { completePool } from "./pool.web";
 
 // Long enough for the page before a reload to let go.
 const WAIT_MS = 1500;
@@ -28,4 +29,5 @@ export const claimDatabase = async () => {
   isClaimed = true;
   // Otherwise a browser that is short of space may clear the only copy.
   navigator.storage.persist?.();
+  await completePool();
 };
