@@ -3,9 +3,11 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import AppStack from "../components/shell/AppStack";
 import Providers from "../components/shell/Providers";
+import Recovery from "../components/data/Recovery";
 import Trouble from "../components/data/Trouble";
 import useAppStart from "../components/store/useAppStart";
 import { FONT_FILES } from "../components/Theme";
+import { lookForDamage } from "../services/backup/upkeep";
 import { relaunch } from "../services/device/relaunch";
 
 SplashScreen.preventAutoHideAsync();
@@ -13,16 +15,22 @@ SplashScreen.preventAutoHideAsync();
 // A screen opened by a link has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
-export const ErrorBoundary = ({ retry }) => (
-  <Providers>
-    <Trouble reason="screen" onRetry={retry} />
-  </Providers>
-);
+export const ErrorBoundary = ({ retry }) => {
+  // A screen whose query met damage ends here. Starting over shows it repaired, or the recovery.
+  useEffect(() => {
+    lookForDamage().then((wasDamaged) => wasDamaged && retry());
+  }, [retry]);
+  return (
+    <Providers>
+      <Trouble reason="screen" onRetry={retry} />
+    </Providers>
+  );
+};
 
 const RootLayout = () => {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { loaded, error } = useAppStart();
-  const isReady = Boolean((hasFonts || fontError) && (loaded || error));
+  const { status, resume } = useAppStart();
+  const isReady = Boolean((hasFonts || fontError) && status !== "loading");
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -31,10 +39,12 @@ const RootLayout = () => {
   if (!isReady) return null;
   return (
     <Providers>
-      {error ? (
-        <Trouble reason={error.reason ?? "database"} onRetry={relaunch} />
-      ) : (
+      {status === "running" ? (
         <AppStack />
+      ) : status === "damaged" ? (
+        <Recovery onDone={resume} />
+      ) : (
+        <Trouble reason={status} onRetry={relaunch} />
       )}
     </Providers>
   );

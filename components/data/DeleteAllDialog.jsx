@@ -1,28 +1,24 @@
 import { useState } from "react";
 import { deleteAllData } from "../../services/commands/deleteAll";
 import { t } from "../../utils/i18n";
-import { attempt } from "../store/notices";
-import ConfirmDialog from "../ui/ConfirmDialog";
 import Field from "../ui/Field";
+import WorkDialog from "./WorkDialog";
 
 const DeleteAllDialog = ({ onDismiss }) => {
   const [text, setText] = useState("");
   const word = t("data.deleteAll.word");
   const typed = text.trim();
 
-  const confirm = () => {
-    onDismiss();
-    attempt(deleteAllData());
-  };
-
   return (
-    <ConfirmDialog
+    <WorkDialog
       danger
       title={t("data.deleteAll.title")}
       message={t("data.deleteAll.message")}
       confirmLabel={t("data.deleteAll.confirm")}
       disabled={typed !== word}
-      onConfirm={confirm}
+      working={t("data.deleteAll.working")}
+      failed={t("data.deleteAll.failed")}
+      work={(onProgress) => deleteAllData(onProgress).then(onDismiss)}
       onDismiss={onDismiss}
     >
       <Field
@@ -38,7 +34,7 @@ const DeleteAllDialog = ({ onDismiss }) => {
         autoCorrect={false}
         onChangeText={setText}
       />
-    </ConfirmDialog>
+    </WorkDialog>
   );
 };
 

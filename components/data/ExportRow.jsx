@@ -1,22 +1,18 @@
 import { exportData } from "../../services/export/exportData";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
-import Row from "../ui/Row";
 import useProgress from "./useProgress";
-import WorkProgress from "./WorkProgress";
+import WorkRow from "./WorkRow";
 
 const ExportRow = () => {
   const [share, track] = useProgress();
   return (
-    <Row
+    <WorkRow
       icon="share-outline"
       label={t("data.export.label")}
       detail={t("data.export.hint")}
-      trailing={
-        share ? (
-          <WorkProgress label={t("data.export.working")} share={share} />
-        ) : null
-      }
+      working={t("data.export.working")}
+      share={share}
       onPress={() => attempt(track(exportData), t("data.export.failed"))}
     />
   );

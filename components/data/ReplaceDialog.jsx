@@ -1,54 +1,63 @@
-import noop from "lodash/noop";
+import { useState } from "react";
 import { replaceData } from "../../services/commands/restore";
+import { damageStore } from "../../services/db/connection";
+import { overviewStore } from "../../services/sync/live";
+import { joinFacts, joinList } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import { attempt, showNotice } from "../store/notices";
-import useOverview from "../store/useOverview";
-import Button from "../ui/Button";
-import Dialog from "../ui/Dialog";
+import { showNotice } from "../store/notices";
 import Text from "../ui/Text";
-import useProgress from "./useProgress";
-import WorkProgress from "./WorkProgress";
+import WorkDialog from "./WorkDialog";
 
-const PARTS = ["items", "lists", "categories", "outsidePurchases", "budgets"];
+const PARTS = [
+  "items",
+  "drafts",
+  "lists",
+  "categories",
+  "outsidePurchases",
+  "budgets",
+];
 
 const describe = (data) =>
-  PARTS.filter((part) => part === "items" || data[part].length > 0)
-    .map((part) => t(`data.restore.${part}`, { count: data[part].length }))
-    .join(", ");
+  joinList(
+    PARTS.filter((part) => part === "items" || data[part].length > 0).map(
+      (part) => t(`data.restore.${part}`, { count: data[part].length }),
+    ),
+  );
 
-const ReplaceDialog = ({ data, onDismiss }) => {
-  const { active, decided } = useOverview("counts");
-  const [share, track] = useProgress();
+const countItemsHere = () => {
+  const counts = !damageStore.getState() && overviewStore.getState()?.counts;
+  return counts ? counts.active + counts.decided : 0;
+};
 
-  const replace = () =>
-    track(async (onProgress) => {
-      const restored = await attempt(replaceData(data, onProgress));
-      onDismiss();
-      if (restored)
-        showNotice(t("data.restore.done", { count: data.items.length }));
-    });
+const ReplaceDialog = ({ source, data, onDismiss, onDone }) => {
+  const [itemsHere] = useState(countItemsHere);
 
-  const isWorking = share !== null;
+  const replace = async (onProgress) => {
+    const leftOut = await replaceData(data, onProgress);
+    onDismiss();
+    onDone?.();
+    showNotice(
+      joinFacts([
+        t("data.restore.done", { count: data.items.length }),
+        leftOut && t("data.photosLeftOut", { count: leftOut }),
+      ]),
+    );
+  };
+
   return (
-    <Dialog
-      title={t("data.restore.title")}
-      message={t("data.restore.holds", { parts: describe(data) })}
-      onDismiss={isWorking ? noop : onDismiss}
+    <WorkDialog
+      danger={itemsHere > 0}
+      title={t(`data.${source}.title`)}
+      message={t(`data.${source}.holds`, { parts: describe(data) })}
+      confirmLabel={t(`data.restore.${itemsHere ? "confirm" : "confirmFirst"}`)}
+      working={t("data.restore.working")}
+      work={replace}
+      onDismiss={onDismiss}
     >
-      <Text>{t("data.restore.replaces", { count: active + decided })}</Text>
-      {isWorking ? (
-        <WorkProgress label={t("data.restore.working")} share={share} />
-      ) : (
-        <>
-          <Button
-            kind="danger"
-            label={t("data.restore.confirm")}
-            onPress={replace}
-          />
-          <Button kind="text" label={t("common.cancel")} onPress={onDismiss} />
-        </>
+      {itemsHere > 0 && (
+        <Text>{t("data.restore.replaces", { count: itemsHere })}</Text>
       )}
-    </Dialog>
+    </WorkDialog>
   );
 };
 

@@ -4,8 +4,8 @@ import { t } from "../../utils/i18n";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 
-/** Stands in for the whole app. `reason` is a key under `data.trouble`. */
-const Trouble = ({ reason, onRetry }) => {
+/** Stands in for the whole app. `reason` is a key under `data.trouble`. Children replace Try again. */
+const Trouble = ({ reason, onRetry, children }) => {
   const { colors } = useTheme();
   return (
     <ScrollView
@@ -18,7 +18,9 @@ const Trouble = ({ reason, onRetry }) => {
         title={t(`data.trouble.${reason}.title`)}
         hint={t(`data.trouble.${reason}.hint`)}
       >
-        <Button label={t("common.tryAgain")} onPress={() => onRetry()} />
+        {children ?? (
+          <Button label={t("common.tryAgain")} onPress={() => onRetry()} />
+        )}
       </EmptyState>
     </ScrollView>
   );

@@ -1,23 +1,31 @@
 import { useEffect, useState } from "react";
+import { damageStore } from "../../services/db/connection";
+import { isDiskFull } from "../../services/db/health";
 import report from "../../services/device/report";
 import { loadApp, runApp } from "../../services/startup";
 
-/** Gives `{ loaded, error }`, and keeps the app running while mounted. */
+/**
+ * Loads the app and keeps it running while mounted. `status` is "loading", "running" or a key of
+ * `data.trouble`. Call `resume` once damaged data has been replaced.
+ */
 const useAppStart = () => {
-  const [state, setState] = useState({ loaded: false, error: null });
+  const [status, setStatus] = useState("loading");
 
   useEffect(() => {
     loadApp().then(
-      () => setState({ loaded: true, error: null }),
+      () => setStatus("running"),
       (error) => {
         report(error);
-        setState({ loaded: false, error });
+        setStatus(error.reason ?? (isDiskFull(error) ? "full" : "database"));
       },
+    );
+    return damageStore.subscribe(
+      (isDamaged) => isDamaged && setStatus("damaged"),
     );
   }, []);
 
-  useEffect(() => (state.loaded ? runApp() : undefined), [state.loaded]);
-  return state;
+  useEffect(() => (status === "running" ? runApp() : undefined), [status]);
+  return { status, resume: () => setStatus("running") };
 };
 
 export default useAppStart;

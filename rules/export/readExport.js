@@ -1,14 +1,17 @@
 import isPlainObject from "lodash/isPlainObject";
 import { t } from "../../utils/i18n";
-import Refusal from "../Refusal";
-import { EXPORT_FORMAT, SETTINGS_READERS, TABLE_FIELDS } from "./records";
+import { checkSize, fits, refuseFile as refuse } from "./limits";
+import {
+  countRecords,
+  EXPORT_FORMAT,
+  RECORDS_PER_STEP,
+  SETTINGS_READERS,
+  TABLE_READERS,
+} from "./records";
+import { exportBytes } from "./writeExport";
 
-const MAX_MEGABYTES = 50;
-const RECORDS_PER_STEP = 500;
-
-const refuse = (cause, values) => {
-  throw new Refusal(t(`data.badFile.${cause}`, values));
-};
+// The most that a record grows when the fields that it left out are filled in.
+const MAX_GROWTH = 5;
 
 const decode = (bytes) => {
   try {
@@ -43,28 +46,25 @@ const readRecord = (fields, given, known, name) => {
 };
 
 const checkOutline = (file) => {
-  if (file?.format > EXPORT_FORMAT) refuse("newer");
-  if (!file?.items && !file?.format) refuse("notExport");
+  if (Number.isFinite(file.format) && file.format > EXPORT_FORMAT)
+    refuse("newer");
+  if (!file.items && !file.format) refuse("notExport");
   if (![1, EXPORT_FORMAT].includes(file.format))
     refuse("missing", { part: "format" });
-  for (const table in TABLE_FIELDS) {
+  for (const table in TABLE_READERS) {
     if (!Array.isArray(file[table])) refuse("missing", { part: table });
   }
   if (!file.settings) refuse("missing", { part: "settings" });
 };
 
-/** The number of records in an export's tables. */
-export const countRecords = (data) =>
-  Object.keys(TABLE_FIELDS).reduce((sum, table) => sum + data[table].length, 0);
-
 /**
- * Checks a whole export file and gives its records ready to store, or rejects with a Refusal that
+ * Checks a parsed export and gives its records ready to store, or rejects with a Refusal that
  * names the fault. `onProgress(fraction)` is awaited now and then, so the screen can paint.
  */
-export const readExport = async ({ size, bytes }, onProgress) => {
-  if (size > MAX_MEGABYTES * 2 ** 20)
-    refuse("tooLarge", { limit: MAX_MEGABYTES });
-  const file = parse(decode(await bytes()));
+export const checkExport = async (parsed, onProgress) => {
+  if (!isPlainObject(parsed)) refuse("notExport");
+  // Only backups and snapshots hold drafts.
+  const file = { drafts: [], ...parsed };
   checkOutline(file);
 
   const settings = readRecord(SETTINGS_READERS, file.settings, {}, () =>
@@ -75,7 +75,7 @@ export const readExport = async ({ size, bytes }, onProgress) => {
   const total = countRecords(file);
   let done = 0;
 
-  for (const [table, fields] of Object.entries(TABLE_FIELDS)) {
+  for (const [table, fields] of Object.entries(TABLE_READERS)) {
     const [key] = Object.keys(fields);
     data[table] = [];
     known[table] = new Set();
@@ -93,5 +93,14 @@ export const readExport = async ({ size, bytes }, onProgress) => {
 
   if (data.lists.filter((list) => list.isDefault).length > 1)
     refuse("twoDefaults");
+  return data;
+};
+
+/** The same for a file of `size` whose content `bytes()` gives. */
+export const readExport = async ({ size, bytes }, onProgress) => {
+  checkSize("records", size);
+  const data = await checkExport(parse(decode(await bytes())), onProgress);
+  // What is restored must fit in an export again.
+  if (!fits("records", size * MAX_GROWTH)) await exportBytes(data);
   return data;
 };

@@ -1,7 +1,7 @@
-/** The database is sound but can't be used here: `reason` is a key of `data.trouble`. */
+/** The database can't be used: `reason` is a key of `data.trouble`. */
 export default class OpenError extends Error {
-  constructor(reason) {
-    super(`The database can't be opened: ${reason}`);
+  constructor(reason, cause) {
+    super(`The database can't be opened: ${reason}`, { cause });
     this.reason = reason;
   }
 }

@@ -4,14 +4,18 @@ import { withLookups } from "./itemRow";
 import { all, updateMany } from "./rows";
 
 const SUMS =
-  "currency, sum(coalesce(priceMinor, 0)), count(*), sum(priceMinor IS NULL) FROM items";
+  "currency, sum(coalesce(priceMinor, 0)), count(*), sum(priceMinor IS NULL) FROM items NOT INDEXED";
 
-const RECOUNT = `
-  DELETE FROM totals;
-  DELETE FROM dayTotals;
-  INSERT INTO totals SELECT state, ${SUMS} GROUP BY 1, 2;
-  INSERT INTO dayTotals SELECT stashedOn, 'stashed', ${SUMS} GROUP BY 1, 2, 3;
-  INSERT INTO dayTotals SELECT decidedOn, state, ${SUMS} WHERE decidedOn IS NOT NULL GROUP BY 1, 2, 3;`;
+/** The rows that each table of totals should hold. */
+export const RECOUNTS = {
+  totals: `SELECT state, ${SUMS} GROUP BY 1, 2`,
+  dayTotals: `SELECT stashedOn, 'stashed', ${SUMS} GROUP BY 1, 2, 3 UNION ALL
+    SELECT decidedOn, state, ${SUMS} WHERE decidedOn IS NOT NULL GROUP BY 1, 2, 3`,
+};
+
+const RECOUNT = Object.entries(RECOUNTS)
+  .map(([table, rows]) => `DELETE FROM ${table}; INSERT INTO ${table} ${rows};`)
+  .join("");
 
 export const refillLookups = async (db) => {
   const items = await all(db, "SELECT id, title, sourceUrl FROM items");

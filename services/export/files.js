@@ -1,7 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import report from "../device/report";
+
+const TYPES = {
+  ".json": { mimeType: "application/json", UTI: "public.json" },
+  ".zip": { mimeType: "application/zip", UTI: "public.zip-archive" },
+};
 
 const discard = (entry) => {
   try {
@@ -11,37 +16,53 @@ const discard = (entry) => {
   }
 };
 
-/** The file outlives the share sheet, since the receiving app may read it later. */
-export const handOver = async (name, json) => {
+const withHandle = async (file, mode, work) => {
+  const handle = file.open(mode);
+  try {
+    return await work(handle);
+  } finally {
+    handle.close();
+  }
+};
+
+/**
+ * Opens the share sheet on a file that `fill(append)` writes. The file outlives the sheet,
+ * since the receiving app may read it later.
+ */
+export const offerFile = async (name, fill) => {
   const folder = new Directory(Paths.cache, "exports");
   discard(folder);
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   try {
-    file.write(json);
+    file.create({ overwrite: true });
+    await withHandle(file, FileMode.WriteOnly, (handle) =>
+      fill((bytes) => handle.writeBytes(bytes)),
+    );
   } catch (error) {
     discard(file);
     throw error;
   }
-  await shareAsync(file.uri, {
-    mimeType: "application/json",
-    UTI: "public.json",
-  });
+  await shareAsync(file.uri, TYPES[file.extension]);
 };
 
-/** Gives `read({ size, bytes })` of the file that the user picks, or null if they cancel. */
-export const withPickedFile = async (read) => {
-  // Any type is offered, because mail and chat apps often relabel JSON.
+/** The file that the user picks, as `{ size, slice(start, length), close }`, or null if they cancel. */
+export const pickFile = async () => {
+  // Any type is offered, because mail and chat apps often relabel files.
   const { canceled, assets } = await getDocumentAsync({
     copyToCacheDirectory: true,
   });
   if (canceled) return null;
   const copy = new File(assets[0].uri);
-  try {
-    return await read({ size: copy.size, bytes: () => copy.bytes() });
-  } finally {
-    discard(copy);
-  }
+  return {
+    size: copy.size,
+    slice: (start, length) =>
+      withHandle(copy, FileMode.ReadOnly, (handle) => {
+        handle.offset = start;
+        return handle.readBytes(length);
+      }),
+    close: () => discard(copy),
+  };
 };
 
 /** The cache holds exports, and the libraries' copies of picked photos and fetched pages. */

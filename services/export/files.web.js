@@ -4,21 +4,27 @@ let download = null;
 
 export const emptyCache = () => URL.revokeObjectURL(download);
 
-export const handOver = async (name, json) => {
+export const offerFile = async (name, fill) => {
   emptyCache();
-  download = URL.createObjectURL(
-    new Blob([json], { type: "application/json" }),
-  );
+  // The browser holds a blob's bytes outside the page, on disk if need be.
+  const parts = [];
+  await fill((bytes) => parts.push(new Blob([bytes])));
+  const type = `application/${name.split(".").pop()}`;
+  download = URL.createObjectURL(new Blob(parts, { type }));
   Object.assign(document.createElement("a"), {
     href: download,
     download: name,
   }).click();
 };
 
-export const withPickedFile = async (read) => {
+export const pickFile = async () => {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return null;
   const [{ file, uri }] = assets;
-  URL.revokeObjectURL(uri);
-  return read({ size: file.size, bytes: () => file.arrayBuffer() });
+  return {
+    size: file.size,
+    slice: async (start, length) =>
+      new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
+    close: () => URL.revokeObjectURL(uri),
+  };
 };

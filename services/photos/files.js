@@ -1,22 +1,24 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
+import { isInSnapshot } from "../db/snapshots";
+import { openFolder } from "../device/folder";
 
-// Resolved on each use, because iOS moves the app's folder on update.
-const folder = () => new Directory(Paths.document, "photos");
+export const photoFolder = openFolder("photos");
 
 /** Moves a temporary image into the photo folder. */
-export const keepFile = async (temporaryUri, name) => {
-  folder().create({ idempotent: true });
-  await new File(temporaryUri).move(new File(folder(), name));
-};
+export const keepFile = async (temporaryUri, name) =>
+  photoFolder.moveIn(new File(temporaryUri), name);
 
-export const fileUri = async (name) => new File(folder(), name).uri;
+export const fileUri = async (name) => photoFolder.file(name).uri;
+
+/** A photo that a snapshot needs stays until that snapshot goes. */
+export const deleteFile = async (name) => {
+  if (!(await isInSnapshot(name))) await photoFolder.remove(name);
+};
 
 const discard = (file) => {
   if (file.exists) file.delete();
 };
-
-export const deleteFile = async (name) => discard(new File(folder(), name));
 
 export const deleteTemporaryFile = (uri) => discard(new File(uri));
 

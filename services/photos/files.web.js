@@ -1,20 +1,25 @@
-import { createStore, del, get, set } from "idb-keyval";
 import memoize from "lodash/memoize";
+import { isInSnapshot } from "../db/snapshots";
+import { openFolder } from "../device/folder";
 
-const store = createStore("cooldown-photos", "photos");
+export const photoFolder = openFolder("photos");
 
 export const keepFile = async (temporaryUri, name) => {
-  await set(name, await (await fetch(temporaryUri)).blob(), store);
+  await photoFolder.write(name, await (await fetch(temporaryUri)).blob());
   URL.revokeObjectURL(temporaryUri);
 };
 
 export const fileUri = memoize(async (name) => {
-  const blob = await get(name, store);
-  return blob ? URL.createObjectURL(blob) : null;
+  const blob = await photoFolder.blob(name);
+  if (blob) return URL.createObjectURL(blob);
+  // A restore may bring it back.
+  fileUri.cache.delete(name);
+  return null;
 });
 
 export const deleteFile = async (name) => {
-  await del(name, store);
+  if (await isInSnapshot(name)) return;
+  await photoFolder.remove(name);
   URL.revokeObjectURL(await fileUri.cache.get(name));
   fileUri.cache.delete(name);
 };

@@ -1,21 +1,31 @@
 import { AppState } from "react-native";
 import { nextChangeAt } from "../../rules/nextChange";
 import { MINUTE_MS } from "../../utils/dates";
+import { checkIfSmall, startUpkeep } from "../backup/upkeep";
 import { refreshEntitlement } from "../billing";
 import {
   entitlementStore,
   loadCachedEntitlement,
 } from "../billing/entitlement";
+import { giveUp } from "../db/connection";
+import { listSnapshots } from "../db/snapshots";
 import clock from "../device/clock";
-import { loadFlags } from "../device/flags";
+import { flagStore, loadFlags } from "../device/flags";
 import { overviewStore } from "../sync/live";
 import { forgetArmed } from "../notifier/syncNotifications";
 import { sync, syncEffects, syncScreens } from "../sync";
 
+const isBlank = ({ settings, counts }) =>
+  !settings.onboarded && counts.active + counts.decided === 0;
+
 /** Reads what the first screen needs. Rejects when the database won't open. */
 export const loadApp = async () => {
   await Promise.all([loadFlags(), loadCachedEntitlement()]);
+  const { onboarded } = flagStore.getState();
   await syncScreens();
+  // A file that is emptied or gone opens like a new one, so other signs must tell them apart.
+  if (!isBlank(overviewStore.getState())) return;
+  if (onboarded || (await listSnapshots()).length > 0) giveUp();
 };
 
 /** Syncs when time next changes something. Until then it only looks at the clock. */
@@ -52,7 +62,7 @@ const watchTheTime = () => {
 /** Keeps a loaded app up to date until the returned function is called. */
 export const runApp = () => {
   forgetArmed();
-  syncEffects();
+  syncEffects().then(checkIfSmall);
   refreshEntitlement();
 
   const foregrounding = AppState.addEventListener("change", (state) => {
@@ -64,6 +74,7 @@ export const runApp = () => {
   });
   const stops = [
     watchTheTime(),
+    startUpkeep(),
     entitlementStore.subscribe(sync),
     () => foregrounding.remove(),
   ];

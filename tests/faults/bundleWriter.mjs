@@ -5,6 +5,7 @@ import { resolve } from "node:path";
 const REPLACED = {
   "expo-sqlite": "node_modules/expo-sqlite/build/SQLiteDatabase.js",
   "./ExpoSQLite": "tests/support/doubles/sqlite.js",
+  "expo-file-system": "tests/support/doubles/fileSystem.js",
 };
 
 const STUBBED = {

@@ -68,7 +68,7 @@ const checkDatabase = (path, acknowledged) => {
 test(`every acknowledged write survives ${KILLS} kills inside a transaction`, async (t) => {
   const folder = mkdtempSync(join(tmpdir(), "cooldown-kills-"));
   t.after(() => rmSync(folder, { recursive: true }));
-  const path = join(folder, "cooldown.db");
+  const path = join(folder, "document/SQLite/cooldown.db");
   const run = {
     writer: await bundleWriter(),
     folder,

@@ -5,7 +5,7 @@ import * as decisions from "../../services/commands/decisions";
 import * as items from "../../services/commands/items";
 import { read } from "../../services/db/connection";
 import { one } from "../../services/db/rows";
-import { sqlite } from "../support/doubles/sqlite";
+import { disk } from "../support/doubles/fileSystem";
 import { stepAt } from "./steps";
 
 const COMMANDS = { ...items, ...decisions };
@@ -33,7 +33,7 @@ const write = async (firstStep) => {
 };
 
 const [folder, firstStep] = process.argv.slice(2);
-sqlite.directory = folder;
+disk.root = folder;
 // Time stands still, so that each Undo stays open across a kill.
 clock.now = () => Date.UTC(2027, 0, 6);
 write(Number(firstStep));

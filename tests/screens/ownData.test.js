@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Directory, File, Paths } from "expo-file-system";
+import { Paths } from "expo-file-system";
 import fs from "node:fs";
 import { join } from "node:path";
 import { currentContext } from "../../services/sync/context";
 import Notifier from "../../services/notifier";
 import {
   choose,
+  comeBackAfter,
   control,
   launch,
   openTab,
@@ -17,8 +18,10 @@ import {
   type,
   wait,
 } from "../support/app";
+import { addPhoto, namesIn } from "../support/backups";
 import { itemById, rowsOf, seed, takeReports } from "../support/data";
 import { documents } from "../support/doubles/documents";
+import { disk } from "../support/doubles/fileSystem";
 import { sqlite } from "../support/doubles/sqlite";
 import { plainExport } from "../support/exportFile";
 import { startAsPro } from "../support/pro";
@@ -34,16 +37,7 @@ jest.mock("expo-document-picker", () =>
   require("../support/doubles/documents"),
 );
 
-const photos = () => new Directory(Paths.document, "photos");
-const photoNames = () =>
-  photos()
-    .list()
-    .map(({ name }) => name);
-const addPhoto = (name) => {
-  photos().create({ idempotent: true });
-  new File(photos(), name).write("pixels");
-  return name;
-};
+const photoNames = () => namesIn("photos");
 
 const contentsOf = (folder) =>
   fs
@@ -60,7 +54,7 @@ const pick = async (file) => {
 
 const restore = async (file) => {
   await pick(file);
-  await tap("Replace my data");
+  await tap(/^Re(place|store) my data$/);
 };
 
 const withItems = (...changes) => {
@@ -84,7 +78,7 @@ test("an export holds every record and no entitlement, and Settings says so", as
     expect.arrayContaining(Object.keys(plainExport().items[0])),
   );
   expect(file).toMatchObject({
-    format: 1,
+    format: 2,
     items: [{ id: lamp.id, title: "Desk lamp", answers: { affordable: true } }],
     lists: [{ isDefault: true }],
     settings: { currency: "USD", notifyDue: true },
@@ -151,7 +145,7 @@ test("a restore keeps items over the free limit, and can't grant Pro", async () 
   see("7 / 5");
 });
 
-test("a restore keeps the photos that are here, deletes the rest, and points at nothing else", async () => {
+test("a restore keeps the photos that are here, deletes the rest with its snapshot, and points at nothing else", async () => {
   await seed(
     { imageUri: addPhoto("kept.jpg") },
     { imageUri: addPhoto("dropped.jpg") },
@@ -174,6 +168,11 @@ test("a restore keeps the photos that are here, deletes the rest, and points at 
     null,
     null,
   ]);
+  await comeBackAfter(29 * DAY);
+  await wait(2000);
+  expect(photoNames()).toEqual(["dropped.jpg", "kept.jpg"]);
+  await comeBackAfter(DAY);
+  await wait(2000);
   expect(photoNames()).toEqual(["kept.jpg"]);
 });
 
@@ -196,16 +195,24 @@ test("a full disk during an export or a restore says so and loses nothing", asyn
   const before = rowsOf("items");
   await launch("/Settings");
 
-  jest
-    .spyOn(File.prototype, "write")
-    .mockImplementationOnce(function writeHalf(text) {
-      fs.writeFileSync(this.path, text.slice(0, 99));
-      throw new Error("No space left on device");
-    });
+  disk.isFull = true;
   await tap("Export data");
   see(/Couldn't export/);
   expect(contentsOf(Paths.cache.path)).toEqual([]);
+  await tap("Back up everything");
+  see(/Couldn't back up/);
+  see(/None made yet/);
+  expect(contentsOf(Paths.cache.path)).toEqual([]);
 
+  disk.isFull = false;
+  await pick(plainExport());
+  disk.isFull = true;
+  await tap("Replace my data");
+  see(/nothing changed/);
+  expect(namesIn("snapshots")).toEqual([]);
+  await tap("Cancel");
+
+  disk.isFull = false;
   sqlite.handle.pragma("max_page_count = 1");
   await restore(
     withItems(
@@ -214,7 +221,7 @@ test("a full disk during an export or a restore says so and loses nothing", asyn
   );
   see(/nothing changed/);
   expect(takeReports()).toEqual([
-    "No space left on device",
+    ...Array(3).fill("No space left on device"),
     "database or disk is full",
   ]);
   expect(rowsOf("items")).toEqual(before);
@@ -245,11 +252,13 @@ test("Delete all needs the word, leaves no item text anywhere, keeps Pro and end
   await choose("Dark");
   await tap("Export data");
   await wait(6 * DAY);
+  await wait(2000);
   Notifier.fireDue();
 
   const traces = async () => ({
     database: contentsOf(sqlite.directory).some((bytes) => SECRET.test(bytes)),
     cache: contentsOf(Paths.cache.path).length > 0,
+    snapshots: namesIn("snapshots").length > 0,
     photos: photoNames().length > 0,
     flags: /dark/.test(await AsyncStorage.getItem("flags")),
     widget: SECRET.test(JSON.stringify(nativeWidget)),

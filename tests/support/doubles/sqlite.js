@@ -1,23 +1,23 @@
 // expo-sqlite's native module over better-sqlite3, so that the real SQL and the library's own JavaScript run.
 import Database from "better-sqlite3";
 import memoize from "lodash/memoize";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdirSync } from "node:fs";
 import { join } from "node:path";
+import { Paths } from "./fileSystem";
 
 /** `handle` is the open database, `log` lists its statements, and one that matches `failOn` fails. Each waits for `pause`. */
 export const sqlite = {
-  directory: null,
+  get directory() {
+    return join(Paths.document.path, "SQLite");
+  },
   handle: null,
   log: [],
   failOn: null,
   pause: () => {},
 };
 
-export const resetSqlite = () => {
-  if (sqlite.directory) rmSync(sqlite.directory, { recursive: true });
-  Object.assign(sqlite, { directory: null, log: [], failOn: null });
-};
+export const resetSqlite = () =>
+  Object.assign(sqlite, { log: [], failOn: null });
 
 const check = async (source) => {
   await sqlite.pause();
@@ -60,15 +60,21 @@ class NativeStatement {
 
 class NativeDatabase {
   constructor(path) {
-    this.db = sqlite.handle = new Database(path);
+    // The real library leaves SQLite's defensive mode off.
+    this.db = new Database(path).unsafeMode(true);
+    if (!this.db.memory) sqlite.handle = this.db;
     this.prepare = memoize((source) => this.db.prepare(source));
   }
 
   async initAsync() {
     // Off unless the app turns it on, as in the real library.
     this.db.pragma("foreign_keys = OFF");
-    // Waiting for the disk guards against power cuts, which tests don't have.
-    this.db.pragma("synchronous = OFF");
+    try {
+      // Waiting for the disk guards against power cuts, which tests don't have.
+      this.db.pragma("synchronous = OFF");
+    } catch {
+      // The real library reads nothing as it opens, so a damaged file opens too.
+    }
   }
 
   async execAsync(source) {
@@ -87,8 +93,10 @@ class NativeDatabase {
 export default {
   NativeDatabase,
   NativeStatement,
-  ensureDatabasePathExistsAsync: async () => {},
+  ensureDatabasePathExistsAsync: async () => {
+    mkdirSync(sqlite.directory, { recursive: true });
+  },
   get defaultDatabaseDirectory() {
-    return (sqlite.directory ??= mkdtempSync(join(tmpdir(), "cooldown-")));
+    return sqlite.directory;
   },
 };

@@ -8,7 +8,11 @@ jest.mock(
     unregisterDatabaseForDevToolsAsync: () => {},
   }),
 );
-jest.mock("expo-file-system", () => require("../doubles/fileSystem"));
+jest.mock("expo-file-system", () => {
+  const double = require("../doubles/fileSystem");
+  double.disk.pause = require("../time").nativeDelay;
+  return double;
+});
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
