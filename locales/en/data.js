@@ -137,6 +137,10 @@ export default {
       title: "Cooldown is open in another tab",
       hint: "Use that tab, or close it and try again here.",
     },
+    sentToTab: {
+      title: "Sent to your open Cooldown tab",
+      hint: "Switch to that tab to save the item. You can close this one.",
+    },
     insecure: {
       title: "Cooldown needs a secure address",
       hint: "Browsers keep its data only for https addresses and localhost.",

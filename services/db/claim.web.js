@@ -1,8 +1,17 @@
+import { HAND_OVER_EVENT } from "../../utils/shareLink";
 import OpenError from "./OpenError";
 import { completePool } from "./pool.web";
 
 // Long enough for the page before a reload to let go.
 const WAIT_MS = 1500;
+
+/** A share that lands in a second tab is passed to the one that has the data. Gives the kind of trouble to show. */
+const turnAway = () => {
+  const { pathname, search, hash } = window.location;
+  if (!/^\/share\/?$/.test(pathname) || !search) return "otherTab";
+  new BroadcastChannel(HAND_OVER_EVENT).postMessage(`share${search}${hash}`);
+  return "sentToTab";
+};
 
 const takeLock = () =>
   new Promise((resolve, reject) => {
@@ -16,7 +25,7 @@ const takeLock = () =>
         { signal: AbortSignal.timeout(WAIT_MS) },
         holdForever,
       )
-      .catch(() => reject(new OpenError("otherTab")));
+      .catch(() => reject(new OpenError(turnAway())));
   });
 
 let isClaimed = false;
