@@ -34,7 +34,7 @@ const phone = (platform, files) => ({
     ],
   },
   testMatch: [`<rootDir>/tests/{screens,services}/**/${files}.test.js`],
-  setupFiles: ["./tests/support/hermes.js"],
+  setupFiles: ["./tests/support/hermes.js", "./tests/support/quickStacks.js"],
   setupFilesAfterEnv: ["mocks/phone", "mocks/storage", "mocks/ui", "setup"].map(
     (name) => `./tests/support/${name}.js`,
   ),
@@ -42,6 +42,7 @@ const phone = (platform, files) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: "100%",
   projects: [
     {
       ...shared,
