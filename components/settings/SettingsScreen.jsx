@@ -1,5 +1,6 @@
 import { changeSettings } from "../../services/commands/settings";
 import { t } from "../../utils/i18n";
+import GoalSection from "../kept/GoalSection";
 import ProSection from "../pro/ProSection";
 import Screen from "../shell/Screen";
 import { attempt } from "../store/notices";
@@ -24,6 +25,7 @@ const SettingsScreen = () => {
         />
         <DefaultWaitRow />
       </Section>
+      <GoalSection />
       <NotificationSection />
       <CategorySection />
       <ThemeSection />
