@@ -1,7 +1,7 @@
 import { I18n } from "i18n-js";
-import en from "../locales/en";
+import locales from "../locales";
 
-const i18n = new I18n({ en });
+export const i18n = new I18n(locales, { enableFallback: true });
 
 const BOLD = /<\/?b>/g;
 

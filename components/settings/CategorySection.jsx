@@ -1,7 +1,7 @@
 import partition from "lodash/partition";
 import { useState } from "react";
 import { deleteCategory } from "../../services/commands/categories";
-import { categoryName } from "../../services/wording/format";
+import { categoryName, joinList } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import { attempt } from "../store/notices";
 import useOverview from "../store/useOverview";
@@ -41,7 +41,7 @@ const CategorySection = () => {
         <Row
           icon="pricetags-outline"
           label={t("settings.categories.builtIn")}
-          detail={builtIn.map(categoryName).join(", ")}
+          detail={joinList(builtIn.map(categoryName))}
         />
         {custom.map((category) => (
           <Row

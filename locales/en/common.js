@@ -16,9 +16,10 @@ export default {
     "Couldn't save that, so nothing changed. Check that the device has free space, then try again.",
 
   // Locale tags that give dates in this language, for a device set to another.
-  dates: { language: "en", dayFirst: "en-GB", monthFirst: "en-US" },
+  dates: { dayFirst: "en-GB", monthFirst: "en-US" },
   factSeparator: " · ",
   sentenceSeparator: " ",
+  amountSeparator: " + ",
   listSeparator: ", ",
   noPrice: "No price",
   unpriced: "%{count} with no price",

@@ -3,7 +3,7 @@ import once from "lodash/once";
 import { categoryKey } from "../../rules/categories";
 import { coarseSpan } from "../../rules/item";
 import { localDay, MINUTE_MS } from "../../utils/dates";
-import { t } from "../../utils/i18n";
+import { i18n, t } from "../../utils/i18n";
 import { formatMoney } from "../../utils/money";
 import clock from "../device/clock";
 import { deviceLocale } from "../device/locale";
@@ -14,17 +14,17 @@ export const money = (minor, currency, options) =>
 export const priceLabel = ({ priceMinor, currency }) =>
   priceMinor === null ? t("common.noPrice") : money(priceMinor, currency);
 
+const addedUp = (amounts) =>
+  amounts
+    .map(({ minor, currency }) => money(minor, currency))
+    .join(t("common.amountSeparator"));
+
 /** A total's other currencies, as "+ €12.00 + ¥800", or "" when it has none. */
 export const otherAmounts = ({ others }) =>
-  others
-    .map(({ minor, currency }) =>
-      t("common.plus", { amount: money(minor, currency) }),
-    )
-    .join(" ");
+  others.length > 0 ? t("common.plus", { amount: addedUp(others) }) : "";
 
 /** A whole total, as "$45.00 + €12.00". */
-export const allAmounts = (total) =>
-  `${money(total.minor, total.currency)} ${otherAmounts(total)}`.trim();
+export const allAmounts = (total) => addedUp([total, ...total.others]);
 
 /** "2 with no price", or false when a total has none. */
 export const unpricedNote = ({ unpriced }) =>
@@ -57,7 +57,7 @@ export const timeLeft = ({ dueAt }, now) =>
 /** A date's words are in the app's language. Its order, clock and digits follow the region. */
 const dateStyle = once(() => {
   const own = (options) => new Intl.DateTimeFormat(deviceLocale(), options);
-  if (deviceLocale().split("-")[0] === t("common.dates.language"))
+  if (deviceLocale().split("-")[0] === i18n.locale)
     return { locale: deviceLocale() };
   const { hourCycle, numberingSystem } = own({
     hour: "numeric",
