@@ -21,6 +21,7 @@ body {
 }
 main,
 #found,
+#ways,
 form {
   display: grid;
   gap: 8px;
@@ -58,6 +59,10 @@ label {
   font-weight: 700;
   font-variant-numeric: tabular-nums;
 }
+#price.asked {
+  color: var(--muted);
+  font: inherit;
+}
 .product {
   display: flex;
   align-items: center;
@@ -76,7 +81,6 @@ label {
   padding: 8px 16px;
 }
 .button,
-summary,
 input {
   display: flex;
   align-items: center;
@@ -91,14 +95,13 @@ input {
   font: inherit;
   font-size: 16px;
 }
-.button,
-summary {
+.button {
   font-weight: 600;
   text-decoration: none;
   cursor: pointer;
 }
 .button:active,
-summary:active {
+.button:disabled {
   opacity: 0.8;
 }
 .main {

@@ -18,18 +18,20 @@
             <p id="price"></p>
           </div>
         </section>
-        <a id="app" class="button main" data-text="openApp"></a>
-        <details id="phone">
-          <summary data-text="toPhone"></summary>
-          <canvas id="code" role="img" aria-labelledby="scan"></canvas>
-          <p id="scan" data-text="scan"></p>
-        </details>
-        <form id="web" novalidate>
-          <label for="address" data-text="address"></label>
-          <input id="address" type="url" aria-describedby="error" />
-          <p id="error" role="alert"></p>
-          <button class="button" data-text="openWeb"></button>
-        </form>
+        <div id="ways">
+          <form id="web" novalidate>
+            <label for="address" data-text="address"></label>
+            <input id="address" type="url" aria-describedby="error" />
+            <p id="error" role="alert"></p>
+            <button class="button" data-text="openWeb"></button>
+          </form>
+          <details id="phone">
+            <summary class="button" data-text="toPhone"></summary>
+            <canvas id="code" role="img" aria-labelledby="scan"></canvas>
+            <p id="scan" data-text="scan"></p>
+          </details>
+          <a id="app" class="button" data-text="openApp"></a>
+        </div>
       </div>
     </main>
   </body>

@@ -1,22 +1,20 @@
 import { toCanvas } from "qrcode";
 import { t } from "../utils/i18n";
-import { formatMoney } from "../utils/money";
+import { formatMoney, toTypedPrice } from "../utils/money";
 import { darkPalette, lightPalette } from "../utils/palette";
 import { toShareRoute } from "../utils/shareLink";
+import { browser } from "./browser";
 import { readTab } from "./readTab";
-import {
-  adoptAddress,
-  openInWebApp,
-  savedAddress,
-  toAppAddress,
-} from "./webApp";
+import { toShareFields } from "./shareFields";
+import { toAppAddress } from "./webApp";
 
 // Past this, a code's squares are too small for a camera.
 const SCANNABLE_LENGTH = 900;
 
 const part = (id) => document.getElementById(id);
-const text = (key) => t(`share.extension.${key}`);
+const text = (key) => t(`extension.${key}`);
 const appLink = (fields) => `cooldown://${toShareRoute(fields)}`;
+const remember = (way) => browser.storage.local.set({ way });
 
 const paint = () => {
   const dark = matchMedia("(prefers-color-scheme: dark)").matches;
@@ -30,17 +28,28 @@ const paint = () => {
   }
 };
 
-const showProduct = ({ url, title, priceMinor, currency, image }) => {
-  part("status").textContent = title ? "" : t("form.unread");
+const priceText = ({ priceMinor, currency }) =>
+  (currency ? formatMoney : toTypedPrice)(
+    priceMinor,
+    currency,
+    navigator.language,
+  );
+
+const showProduct = (product) => {
+  const { url, title, imageUrl, priceMinor, otherPrices } = product;
+  part("status").textContent = title ? "" : text("unread");
   part("name").textContent = title ?? new URL(url).hostname;
   part("price").textContent = priceMinor
-    ? formatMoney(priceMinor, currency, navigator.language)
-    : "";
+    ? priceText(product)
+    : otherPrices.length
+      ? text("choosePrice")
+      : "";
+  part("price").classList.toggle("asked", !priceMinor);
   part("photo").onload = () => (part("photo").hidden = false);
-  if (image) part("photo").src = image;
+  if (imageUrl) part("photo").src = imageUrl;
 };
 
-const showCode = (fields) => {
+const offerPhone = (fields) => {
   // The phone reads from the page whatever a shorter link leaves out.
   const link = [fields, { ...fields, image: null }, { url: fields.url }]
     .map(appLink)
@@ -49,37 +58,59 @@ const showCode = (fields) => {
   if (link)
     toCanvas(part("code"), link, { errorCorrectionLevel: "L", scale: 5 });
   else part("scan").textContent = text("tooLong");
+  part("phone").ontoggle = () => part("phone").open && remember("phone");
 };
 
-const offerWebApp = async (route) => {
-  const previous = await savedAddress();
+const offerApp = (fields) => {
+  part("app").href = appLink(fields);
+  part("app").onclick = () => remember("app");
+};
+
+const offerWebApp = (share, previous) => {
+  const button = part("web").querySelector("button");
   part("address").value = previous;
   part("web").onsubmit = async (event) => {
     event.preventDefault();
     const address = toAppAddress(part("address").value);
     part("error").textContent = address ? "" : text("badAddress");
     if (!address) return;
-    try {
-      await adoptAddress(address, previous);
-      await openInWebApp(address, route);
-      window.close();
-    } catch {
-      part("error").textContent = text("notOpened");
-    }
+    button.disabled = true;
+    remember("web");
+    const opened = await browser.runtime
+      .sendMessage({ ...share, address, previous })
+      .catch(() => false);
+    if (opened) return window.close();
+    part("error").textContent = text("notOpened");
+    button.disabled = false;
   };
+};
+
+/** Puts one of the ways on first, as the main action. */
+const leadWith = (way) => {
+  const choice = part(way);
+  part("ways").prepend(choice);
+  (choice.querySelector(".button") ?? choice).classList.add("main");
+  if (way === "phone") choice.open = true;
 };
 
 const start = async () => {
   paint();
-  const fields = await readTab();
-  if (!fields) {
+  const [product, saved] = await Promise.all([
+    readTab(),
+    // Few desktops have the app itself, so the web app leads until another way is taken.
+    browser.storage.local.get({ address: "", way: "web" }),
+  ]);
+  if (!product) {
     part("status").textContent = text("noPage");
     return;
   }
-  showProduct(fields);
-  showCode(fields);
-  part("app").href = appLink(fields);
-  await offerWebApp(toShareRoute(fields));
+  const fields = toShareFields(product);
+  const { tab, imageUrl } = product;
+  showProduct(product);
+  offerPhone(fields);
+  offerApp(fields);
+  offerWebApp({ route: toShareRoute(fields), tab, imageUrl }, saved.address);
+  leadWith(saved.way);
   part("found").hidden = false;
 };
 

@@ -10,22 +10,22 @@ export const toAppAddress = (text) => {
   return link && new URL(link).origin;
 };
 
-export const savedAddress = async () =>
-  (await browser.storage.local.get("address")).address ?? "";
-
 // Firefox's match patterns can't hold a port.
 const patternOf = (address) => `${address.replace(/:\d+$/, "")}/*`;
 
-/** Saves the address and asks for access to that one site. Browsers ask only straight from a click. */
+/**
+ * Saves a new address and asks once for access to that site, which finds the app's open tab. Browsers
+ * ask only straight from a click, and Firefox never from a worker. Without access, a new tab opens.
+ */
 export const adoptAddress = async (address, previous) => {
-  const granted = browser.permissions.request({
-    origins: [patternOf(address)],
-  });
+  const answered = browser.permissions
+    .request({ origins: [patternOf(address)] })
+    .catch(() => false);
   await browser.storage.local.set({ address });
   if (previous && patternOf(previous) !== patternOf(address)) {
     await browser.permissions.remove({ origins: [patternOf(previous)] });
   }
-  await granted;
+  await answered;
 };
 
 // Runs in the app's page, which cancels the event when it has taken the route.

@@ -12,8 +12,9 @@ import { zipSync } from "fflate";
 
 const OUTPUT = "build/extension";
 const BROWSERS = {
-  chromium: {},
+  chromium: { background: { service_worker: "background.js" } },
   firefox: {
+    background: { scripts: ["background.js"] },
     browser_specific_settings: {
       gecko: {
         id: "cooldown@extension.invalid",
@@ -25,17 +26,25 @@ const BROWSERS = {
 };
 
 const readJson = (path) => JSON.parse(readFileSync(path, "utf8"));
+// Imported by its text, since Node warns of a module in a package that doesn't declare its type.
+const { default: text } = await import(
+  `data:text/javascript,${encodeURIComponent(readFileSync("locales/en/extension.js", "utf8"))}`
+);
 const { version } = readJson("package.json");
 
 rmSync(OUTPUT, { recursive: true, force: true });
 for (const [browser, settings] of Object.entries(BROWSERS)) {
   const outdir = join(OUTPUT, browser);
-  const entryPoints = ["extension/popup.js", "extension/popup.css"];
+  const entryPoints = ["popup.js", "popup.css", "background.js"].map((name) =>
+    join("extension", name),
+  );
   buildSync({ entryPoints, outdir, bundle: true, format: "esm" });
   cpSync("extension/popup.html", join(outdir, "popup.html"));
   cpSync("assets/favicon.png", join(outdir, "icon.png"));
   const manifest = {
     ...readJson("extension/manifest.json"),
+    name: text.name,
+    description: text.description,
     version,
     ...settings,
   };
