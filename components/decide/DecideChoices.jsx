@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 import { shouldOfferSleep } from "../../rules/decision";
 import { decideItem, offerSleep } from "../../services/commands/decisions";
 import { feel } from "../../services/device/haptics";
@@ -9,14 +9,20 @@ import useExtendMenu from "../item/useExtendMenu";
 import { attempt } from "../store/notices";
 import Button from "../ui/Button";
 import Inline from "../ui/Inline";
+import { useFontScale } from "../ui/platform";
 import useArrival from "../ui/useArrival";
 import useIsKeyboardOpen from "../ui/useIsKeyboardOpen";
 import SleepDialog from "./SleepDialog";
+
+// With larger text the buttons stack, and the caption would take the item's room.
+const HALF_WIDTH = 130;
+const MAX_CAPTION_SCALE = 1.5;
 
 const DecideChoices = ({ item, onWaited }) => {
   const isTyping = useIsKeyboardOpen();
   const offerExtension = useExtendMenu(onWaited);
   const [isOffering, setOffering] = useState(false);
+  const fontScale = useFontScale();
   useArrival(isTyping);
 
   const decide = async (outcome) => {
@@ -33,29 +39,30 @@ const DecideChoices = ({ item, onWaited }) => {
       <Button kind="text" label={t("common.done")} onPress={Keyboard.dismiss} />
     );
   }
+  const half = { flexGrow: 1, flexBasis: HALF_WIDTH * fontScale };
   return (
     <>
       <Button
         label={t("decide.skip")}
         caption={
-          item.priceMinor
+          item.priceMinor && fontScale < MAX_CAPTION_SCALE
             ? t("decide.keep", { amount: priceLabel(item) })
             : null
         }
         onPress={() => decide("skipped")}
       />
-      <Inline>
+      <Inline style={{ rowGap: 8 }}>
         <Button
           kind="outline"
           label={t("decide.buy")}
           onPress={buy}
-          style={styles.half}
+          style={half}
         />
         <Button
           kind="outline"
           label={t("decide.waitLonger")}
           onPress={() => offerExtension(item)}
-          style={styles.half}
+          style={half}
         />
       </Inline>
       {isOffering && (
@@ -69,7 +76,5 @@ const DecideChoices = ({ item, onWaited }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "40%" } });
 
 export default DecideChoices;

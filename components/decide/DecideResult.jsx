@@ -63,10 +63,11 @@ const DecideResult = ({ item, handled, nextId, forGoalMinor }) => {
   );
   const isSkip = item.state === "skipped";
   const hasRecap = !nextId && handled.length > 0;
+  const isAlone = !isSkip && !hasRecap;
   const [headline, subline, remark] = wordingOf(item, isFresh, settings);
 
   const head = (
-    <View style={styles.head}>
+    <View style={[styles.head, isAlone && !isCramped && styles.alone]}>
       {!isCramped && <ResultPhoto item={item} small={hasRecap} />}
       <Heading takesFocus center>
         {headline}
@@ -84,7 +85,7 @@ const DecideResult = ({ item, handled, nextId, forGoalMinor }) => {
       )}
     </View>
   );
-  if (!isSkip && !hasRecap) return head;
+  if (isAlone) return head;
 
   return (
     <Columns>
@@ -104,6 +105,7 @@ const DecideResult = ({ item, handled, nextId, forGoalMinor }) => {
 
 const styles = StyleSheet.create({
   head: { alignItems: "center", gap: 4, paddingBottom: 8 },
+  alone: { paddingTop: 56 },
   link: { marginTop: 12 },
 });
 

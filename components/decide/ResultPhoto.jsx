@@ -31,7 +31,7 @@ const ResultPhoto = ({ item, small }) => {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={styles.round}>
-        <Photo item={item} size={small ? 80 : 112} />
+        <Photo item={item} size={small ? 92 : 112} />
       </View>
       <Animated.View
         style={[

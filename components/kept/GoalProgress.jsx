@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { goalPercent } from "../../rules/goal";
 import { t } from "../../utils/i18n";
+import TextLink from "../item/TextLink";
 import { GAP } from "../Theme";
-import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
@@ -55,10 +55,12 @@ const GoalProgress = ({ goal, gainMinor }) => {
         </Text>
       )}
       {goal.isReached && (
-        <Inline spread style={styles.reached}>
-          <Text weight="semibold">{t("kept.goal.reached")}</Text>
-          <Button
-            kind="text"
+        <Inline style={styles.reached}>
+          <Icon name="sparkles" size={20} tone="green" />
+          <Text weight="semibold" style={styles.grow}>
+            {t("kept.goal.reached")}
+          </Text>
+          <TextLink
             label={t("kept.goal.new")}
             onPress={() => setSetting(true)}
           />
@@ -72,7 +74,8 @@ const GoalProgress = ({ goal, gainMinor }) => {
 const styles = StyleSheet.create({
   goal: { marginTop: GAP, paddingTop: GAP, borderTopWidth: 1, gap: 8 },
   name: { flexGrow: 1, flexBasis: "40%" },
-  reached: { marginVertical: -8 },
+  reached: { marginTop: 4 },
+  grow: { flexGrow: 1 },
 });
 
 export default GoalProgress;
