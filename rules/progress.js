@@ -2,8 +2,6 @@ import { DAY_MS } from "../utils/dates";
 import { MIN_REGRET_ANSWERS } from "./decision";
 import { addWeeks } from "./weekly";
 
-export const TREND_WEEKS = 12;
-
 /** The groups of `{ answered, regretted }` that are large enough to say something, with their rate. */
 export const withRegretRates = (groups) =>
   groups
@@ -21,5 +19,5 @@ export const withQuietRuns = (weeks) =>
       (Date.parse(later) - Date.parse(row.week)) / (7 * DAY_MS) - 1;
     if (quietWeeks < 1) return [row];
     const week = addWeeks(later, -1);
-    return [{ id: week, week, oldest: addWeeks(row.week, 1), quietWeeks }, row];
+    return [{ week, oldest: addWeeks(row.week, 1), quietWeeks }, row];
   });

@@ -1,11 +1,18 @@
-import range from "lodash/range";
+import groupBy from "lodash/groupBy";
+import orderBy from "lodash/orderBy";
+import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
 import { addDays, isDay, mondayOf } from "../utils/dates";
+import { minorPerMajor } from "../utils/money";
 import { totalOf } from "./totals";
 
 // A week is named by its Monday. Rows are `{ day, event, currency, minor, count, unpriced }`.
 
 export const EVENTS = ["stashed", "skipped", "bought"];
 const EARLIEST_DAY = "1970-01-05";
+/** A usual week is the median of at most this many earlier ones. */
+export const USUAL_WEEKS = 8;
+const MIN_USUAL_WEEKS = 3;
 
 export const addWeeks = (week, count) => addDays(week, 7 * count);
 export const sundayOf = (week) => addDays(week, 6);
@@ -43,65 +50,69 @@ export const isQuiet = (totals) =>
 
 export const hasAmount = ({ minor, others }) => minor > 0 || others.length > 0;
 
-const amountsOf = ({ currency, minor, others }) => [
-  { currency, minor },
-  ...others,
-];
-
-const amountIn = (total, currency) =>
-  amountsOf(total).find((amount) => amount.currency === currency)?.minor ?? 0;
-
-const currenciesOf = (...totals) => [
-  ...new Set(totals.flatMap(amountsOf).map(({ currency }) => currency)),
-];
-
-/** The signed difference in each currency that has one. */
-export const amountChanges = (total, before) =>
-  currenciesOf(total, before)
-    .map((currency) => ({
-      currency,
-      minor: amountIn(total, currency) - amountIn(before, currency),
-    }))
-    .filter(({ minor }) => minor !== 0);
-
-/** Bars share one scale, so one currency: the first of `totals` that has an amount. */
-export const chartCurrency = (totals) =>
-  currenciesOf(...totals).find((currency) =>
-    totals.some((total) => amountIn(total, currency) > 0),
-  ) ?? totals[0].currency;
-
-/** A total's bar in `currency`, and whether it holds anything that the bar can't show. */
-export const toBar = (total, currency) => ({
-  minor: amountIn(total, currency),
-  hasMore:
-    total.unpriced > 0 ||
-    amountsOf(total).some(
-      (amount) => amount.currency !== currency && amount.minor > 0,
-    ),
-});
+/** How many of a total's items add to its amount: "all", "some" or "none". */
+export const pricedShare = (total) => {
+  if (!hasAmount(total)) return "none";
+  return total.unpriced > 0 ? "some" : "all";
+};
 
 /**
- * A week's totals and days. `before` is the week before, as far as the same weekday while this
- * one is running, and null when the app was not yet in use.
+ * Kept against spent in each currency that has either. The one with most items is first, and
+ * between equals the one with the larger figure.
  */
-export const summarise = (rows, { week, today, firstDay, currency }) => {
-  const between = (from, to) =>
-    totalsByEvent(
-      rows.filter(({ day }) => day >= from && day <= to),
-      currency,
-    );
-  const sunday = sundayOf(week);
-  const isCurrent = week === mondayOf(today);
-  return {
-    week,
-    isCurrent,
-    totals: between(week, sunday),
-    days: range(7)
-      .map((index) => addDays(week, index))
-      .map((day) => ({ day, ...between(day, day) })),
-    before:
-      firstDay && firstDay < week
-        ? between(addWeeks(week, -1), addDays(isCurrent ? today : sunday, -7))
-        : null,
-  };
+const balancesOf = (rows) =>
+  orderBy(
+    Object.entries(
+      groupBy(
+        rows.filter(({ event }) => event !== "stashed"),
+        "currency",
+      ),
+    )
+      .map(([currency, group]) => {
+        const { skipped, bought } = groupBy(group, "event");
+        return {
+          currency,
+          count: sumBy(group, "count") - sumBy(group, "unpriced"),
+          kept: sumBy(skipped, "minor"),
+          spent: sumBy(bought, "minor"),
+        };
+      })
+      .filter(({ kept, spent }) => kept + spent > 0),
+    [
+      "count",
+      ({ kept, spent, currency }) => (kept + spent) / minorPerMajor(currency),
+    ],
+    ["desc", "desc"],
+  );
+
+/** A week's totals, and each of its days on which something happened. */
+export const summarise = (rows, { week, today, firstDay, currency }) => ({
+  week,
+  isCurrent: week === mondayOf(today),
+  isFirst: firstDay !== null && week === mondayOf(firstDay),
+  totals: totalsByEvent(rows, currency),
+  balances: balancesOf(rows),
+  days: sortBy(Object.entries(groupBy(rows, "day")), 0).map(([day, group]) => ({
+    day,
+    ...totalsByEvent(group, currency),
+  })),
+});
+
+const median = (counts) => {
+  const sorted = sortBy(counts);
+  const middle = (sorted.length - 1) / 2;
+  return Math.round(
+    (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2,
+  );
 };
+
+/** The median count of each event in `weeks`, or null when they are too few to tell. */
+export const usualWeek = (weeks) =>
+  weeks.length < MIN_USUAL_WEEKS
+    ? null
+    : Object.fromEntries(
+        EVENTS.map((event) => [
+          event,
+          median(weeks.map(({ totals }) => totals[event].count)),
+        ]),
+      );

@@ -1,61 +1,83 @@
-import { useDeferredValue, useMemo } from "react";
-import { withQuietRuns } from "../../rules/progress";
-import { readProgress, readWeeks } from "../../services/queries/progress";
+import { MIN_DECISIONS, MIN_STASHES } from "../../rules/patterns/candidates";
+import { readProgress } from "../../services/queries/progress";
+import {
+  allAmounts,
+  joinFacts,
+  unpricedNote,
+} from "../../services/wording/format";
+import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
+import MoneyKept from "../kept/MoneyKept";
 import Screen from "../shell/Screen";
 import SummarySkeleton from "../skeleton/SummarySkeleton";
 import useOverview from "../store/useOverview";
-import usePagedQuery from "../store/usePagedQuery";
 import useQuery from "../store/useQuery";
-import Heading from "../ui/Heading";
-import PagedList from "../shell/PagedList";
-import KeptTotals from "./KeptTotals";
-import RegretInsights from "./RegretInsights";
-import Trend from "./Trend";
-import WeekRow from "./WeekRow";
+import Card from "../ui/Card";
+import Columns from "../ui/Columns";
+import EmptyState from "../ui/EmptyState";
+import Later from "../ui/Later";
+import Row from "../ui/Row";
+import { openWeek } from "../weekly/links";
+import PatternList from "./PatternList";
+import RegretRates from "./RegretRates";
+import WeekList from "./WeekList";
 
-const renderRow = ({ item }) => <WeekRow {...item} />;
+const TooEarly = () => (
+  <Card flush testID="patterns">
+    <EmptyState
+      icon="bulb-outline"
+      title={t("progress.empty")}
+      hint={t("progress.emptyHint", {
+        decisions: MIN_DECISIONS,
+        stashes: MIN_STASHES,
+      })}
+    />
+  </Card>
+);
 
 const ProgressScreen = () => {
   const today = useOverview("today");
   const isInUse = useOverview("firstDay") !== null;
   const { currency } = useOverview("settings");
   const progress = useQuery(readProgress, { today, currency });
-  const { rows: weeks, loadMore } = usePagedQuery(readWeeks, {
-    today,
-    currency,
-  });
-  // The weeks start below the fold, so the cards above them don't wait for them to be drawn.
-  const drawn = useDeferredValue(weeks);
-  const rows = useMemo(
-    () => (drawn && isInUse ? withQuietRuns(drawn) : []),
-    [drawn, isInUse],
-  );
+  if (!progress) {
+    return (
+      <Screen tab wide title={t("progress.title")}>
+        <SummarySkeleton plain />
+      </Screen>
+    );
+  }
 
-  const header = progress ? (
-    <>
-      <KeptTotals keptThisMonth={progress.keptThisMonth} />
-      <Trend trend={progress.trend} />
-      <RegretInsights {...progress} />
-      {isInUse && (
-        <Heading variant="small" weight="semibold" tone="muted">
-          {t("progress.weeks")}
-        </Heading>
-      )}
-    </>
-  ) : (
-    <SummarySkeleton plain />
-  );
-
+  const { keptThisMonth, patterns, rates } = progress;
+  const hasRates = rates.byCategory.length + rates.byBand.length > 0;
   return (
-    <Screen tab fixed title={t("progress.title")}>
-      <PagedList
-        testID="week-list"
-        header={header}
-        rows={rows}
-        loadMore={loadMore}
-        renderItem={renderRow}
-      />
+    <Screen tab wide title={t("progress.title")}>
+      <Columns>
+        <>
+          <MoneyKept
+            testID="kept-all-time"
+            detail={joinFacts([
+              t("progress.thisMonth", { amount: allAmounts(keptThisMonth) }),
+              unpricedNote(keptThisMonth),
+            ])}
+          />
+          {isInUse && (
+            <Card flush>
+              <Row
+                icon="calendar-outline"
+                label={t("progress.openThisWeek")}
+                onPress={() => openWeek(mondayOf(today))}
+              />
+            </Card>
+          )}
+          {patterns.length > 0 && <PatternList patterns={patterns} />}
+          {patterns.length === 0 && !hasRates && <TooEarly />}
+        </>
+        <Later>
+          <RegretRates {...rates} />
+          {isInUse && <WeekList />}
+        </Later>
+      </Columns>
     </Screen>
   );
 };

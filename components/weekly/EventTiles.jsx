@@ -8,12 +8,12 @@ import {
   unpricedNote,
 } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import { COLUMN, GAP, GUTTER } from "../Theme";
+import { openItems } from "../patterns/links";
+import { COLUMN, GAP, GUTTER, TWO_COLUMNS } from "../Theme";
 import Card from "../ui/Card";
 import { namedByText, useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
-import { openList } from "./links";
-import { countChange } from "./wording";
+import useIsWide from "../ui/useIsWide";
 
 const TILE_GAP = 8;
 const CHARACTER_WIDTH = 8.5;
@@ -26,22 +26,20 @@ const Caption = ({ children, ...props }) =>
     </Text>
   ) : null;
 
-const Tile = ({ week, event, total, before, isStacked }) => {
+const Tile = ({ week, event, total, isStacked }) => {
   const label = t(`weekly.lists.${event}`);
-  const change = before && countChange(total, before);
   return (
     <Card
       testID={`week-${event}`}
       {...namedByText(
         joinFacts([
-          `${label}: ${total.count}`,
+          t(`weekly.tile.${event}`, total),
           allAmounts(total),
-          change,
           unpricedNote(total),
         ]),
       )}
       hint={t("weekly.opensItems")}
-      onPress={() => openList(week, event)}
+      onPress={() => openItems({ week, list: event })}
       style={[styles.tile, isStacked ? styles.wide : styles.third]}
     >
       <View>
@@ -60,7 +58,6 @@ const Tile = ({ week, event, total, before, isStacked }) => {
           {money(total.minor, total.currency)}
         </Text>
         <Caption amount>{otherAmounts(total)}</Caption>
-        <Caption>{change}</Caption>
         <Caption>{unpricedNote(total)}</Caption>
       </View>
     </Card>
@@ -68,9 +65,12 @@ const Tile = ({ week, event, total, before, isStacked }) => {
 };
 
 /** Three across, or one under another when an amount would otherwise break. */
-const EventTiles = ({ summary: { week, totals, before } }) => {
-  const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth);
-  const room = (width - 2 * GUTTER - 2 * TILE_GAP) / 3 - 2 * GAP;
+const EventTiles = ({ summary: { week, totals } }) => {
+  const { width } = useWindowDimensions();
+  const column = useIsWide()
+    ? (Math.min(width, TWO_COLUMNS.maxWidth) - 3 * GUTTER) / 2
+    : Math.min(width, COLUMN.maxWidth) - 2 * GUTTER;
+  const room = (column - 2 * TILE_GAP) / 3 - 2 * GAP;
   const lengths = Object.values(totals)
     .flatMap((total) => [total, ...total.others])
     .map(({ minor, currency }) => money(minor, currency).length);
@@ -86,7 +86,6 @@ const EventTiles = ({ summary: { week, totals, before } }) => {
           week={week}
           event={event}
           total={totals[event]}
-          before={before?.[event]}
           isStacked={isStacked}
         />
       ))}

@@ -1,34 +1,35 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { isQuiet, lastWeekOf, sundayOf } from "../../rules/weekly";
+import { isQuiet, lastWeekOf } from "../../rules/weekly";
 import { setFlags } from "../../services/device/flags";
-import { readTotals } from "../../services/queries/weekly";
-import { t } from "../../utils/i18n";
+import { readWeekStory } from "../../services/queries/weekly";
+import { plainText, t } from "../../utils/i18n";
 import useFlag from "../store/useFlag";
 import useOverview from "../store/useOverview";
 import useQuery from "../store/useQuery";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
+import useArrival from "../ui/useArrival";
 import { openWeek } from "./links";
-import { eventCounts, keptAmount } from "./wording";
+import { weekStory } from "./story";
 
-const Offer = ({ week }) => {
+const Offer = ({ week, children }) => {
   const { colors } = useTheme();
-  const { currency } = useOverview("settings");
-  const totals = useQuery(readTotals, {
-    from: week,
-    to: sundayOf(week),
-    currency,
+  const story = useQuery(readWeekStory, {
+    week,
+    today: useOverview("today"),
+    firstDay: useOverview("firstDay"),
+    currency: useOverview("settings").currency,
   });
-  if (!totals || isQuiet(totals)) return null;
+  if (!story) return null;
+  if (isQuiet(story.totals)) return children;
   return (
     <Card flush style={[styles.card, { backgroundColor: colors.greenTint }]}>
       <View style={styles.body}>
         <Row
-          icon="calendar-outline"
           label={t("weekly.card.title")}
-          detail={keptAmount(totals) || eventCounts(totals)}
+          detail={plainText(weekStory(story))}
           trailing={false}
           onPress={() => openWeek(week)}
         />
@@ -44,11 +45,19 @@ const Offer = ({ week }) => {
   );
 };
 
-/** Offers last week's summary until it is opened or dismissed. */
-const LastWeekCard = () => {
+/** Offers last week's summary until it is opened or dismissed. With none to offer, draws `children`. */
+const LastWeekCard = ({ children }) => {
   const week = lastWeekOf(useOverview("today"));
   const isSeen = useFlag("summarySeenWeek") === week;
-  return isSeen ? null : <Offer key={week} week={week} />;
+  // What was under the card slides up to the finger that dismissed it.
+  useArrival(isSeen);
+  return isSeen ? (
+    children
+  ) : (
+    <Offer key={week} week={week}>
+      {children}
+    </Offer>
+  );
 };
 
 const styles = StyleSheet.create({

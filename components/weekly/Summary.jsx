@@ -1,47 +1,31 @@
+import { StyleSheet } from "react-native";
 import { isQuiet } from "../../rules/weekly";
 import { t } from "../../utils/i18n";
-import Card from "../ui/Card";
-import EmptyState from "../ui/EmptyState";
-import BiggestSkip from "./BiggestSkip";
-import DayChart from "./DayChart";
+import Columns from "../ui/Columns";
+import Later from "../ui/Later";
+import Text from "../ui/Text";
 import EventTiles from "./EventTiles";
-import KeptHeadline from "./KeptHeadline";
-import LookingBack from "./LookingBack";
-import ScoreComparison from "./ScoreComparison";
-import UpNext from "./UpNext";
+import StoryCard from "./StoryCard";
+import WeekRest from "./WeekRest";
 
 /** A week's cards. Each shows only when it has something true to say. */
-const Summary = ({ summary }) => {
-  const { week, isCurrent, totals, biggestSkips, scores, next } = summary;
-  return (
+const Summary = ({ summary }) => (
+  <Columns>
     <>
-      {isQuiet(totals) ? (
-        <Card>
-          <EmptyState
-            icon="leaf-outline"
-            title={t("weekly.quiet")}
-            hint={t(isCurrent ? "weekly.quietSoFar" : "weekly.quietHint")}
-          />
-        </Card>
-      ) : (
-        <>
-          <KeptHeadline summary={summary} />
-          <EventTiles summary={summary} />
-          <DayChart summary={summary} />
-        </>
+      <StoryCard summary={summary} />
+      {!isQuiet(summary.totals) && <EventTiles summary={summary} />}
+      {summary.usual && (
+        <Text variant="small" tone="muted" style={styles.usual}>
+          {t("weekly.usual", summary.usual)}
+        </Text>
       )}
-      {biggestSkips.map((item) => (
-        <BiggestSkip
-          key={item.id}
-          item={item}
-          namesCurrency={biggestSkips.length > 1}
-        />
-      ))}
-      {next && <UpNext {...next} />}
-      {scores.length === 2 && <ScoreComparison week={week} scores={scores} />}
-      <LookingBack summary={summary} />
     </>
-  );
-};
+    <Later>
+      <WeekRest summary={summary} />
+    </Later>
+  </Columns>
+);
+
+const styles = StyleSheet.create({ usual: { marginTop: -4 } });
 
 export default Summary;

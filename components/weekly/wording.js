@@ -1,14 +1,8 @@
-import {
-  amountChanges,
-  EVENTS,
-  lastWeekOf,
-  sundayOf,
-} from "../../rules/weekly";
+import { EVENTS, lastWeekOf, sundayOf } from "../../rules/weekly";
 import {
   allAmounts,
   formatDay,
   joinFacts,
-  money,
   shortDay,
   unpricedNote,
 } from "../../services/wording/format";
@@ -32,8 +26,6 @@ export const weekRange = (week, lastWeek = week) =>
     to: shortDay(sundayOf(lastWeek)),
   });
 
-export const weekday = (day) => formatDay(day, { weekday: "long" });
-
 /** "3 items · $163.00 · 1 with no price". */
 export const totalFacts = (total) =>
   joinFacts([
@@ -55,42 +47,22 @@ const priced = (key, total) =>
 
 export const keptAmount = ({ skipped }) => priced("weekly.keptAmount", skipped);
 
-/** A day of the chart in words. */
+/** A day in words. */
 export const dayFacts = (day) =>
   joinFacts([
     keptAmount(day),
     priced("weekly.spentAmount", day.bought),
     eventCounts(day),
     unpricedNote({ unpriced: day.skipped.unpriced + day.bought.unpriced }),
-  ]) || t("weekly.chart.nothing");
+  ]);
 
-/** "2 more", "1 fewer" or "the same". */
-export const countChange = (total, before) => {
-  const change = total.count - before.count;
-  if (change === 0) return t("weekly.change.same");
-  return t(`weekly.change.${change > 0 ? "more" : "fewer"}`, {
-    amount: Math.abs(change),
-  });
-};
-
-/** "$41.00 more than the week before", or null when neither week has a skip. */
-export const keptChange = ({ totals, before, isCurrent }, today) => {
-  if (!before || totals.skipped.count + before.skipped.count === 0) return null;
-  const then = isCurrent
-    ? t("weekly.change.sameDays", { weekday: weekday(today) })
-    : t("weekly.change.weekBefore");
-  const changes = amountChanges(totals.skipped, before.skipped)
-    .map(({ minor, currency }) =>
-      t(`weekly.change.${minor > 0 ? "more" : "less"}`, {
-        amount: money(Math.abs(minor), currency),
-      }),
-    )
-    .join(t("weekly.change.and"));
-  return t(`weekly.change.${changes ? "different" : "unchanged"}`, {
-    changes,
-    then,
-  });
-};
+/** "1 glad · 2 regretted". */
+export const answerCounts = (answers) =>
+  joinFacts(
+    answers.map(({ regret, count }) =>
+      t(`weekly.answers.${regret}`, { count }),
+    ),
+  );
 
 /** A week as a message. It is made of totals only, so it names no item. */
 export const weekAsText = ({ week, isCurrent, totals }) =>
@@ -100,8 +72,7 @@ export const weekAsText = ({ week, isCurrent, totals }) =>
     }),
     t("weekly.share.kept", { amount: allAmounts(totals.skipped) }),
     ...EVENTS.map((event) =>
-      t("weekly.share.line", {
-        label: t(`weekly.lists.${event}`),
+      t(`weekly.share.${event}`, {
         facts: totalFacts(totals[event]),
       }),
     ),

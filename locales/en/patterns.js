@@ -1,8 +1,13 @@
 // `count` is how many of the other buys were regretted.
-const compared = (buys) => ({
-  zero: `You regretted <b>%{counted} of %{total}</b> ${buys}, and none of %{otherTotal} others.`,
-  other: `You regretted <b>%{counted} of %{total}</b> ${buys}, and %{count} of %{otherTotal} others.`,
-});
+const compared = (buys) => {
+  const sentence = (others) =>
+    `You regretted <b>%{counted} of %{total}</b> ${buys}, and ${others} of %{otherTotal} others.`;
+  return {
+    zero: sentence("none"),
+    one: sentence("1"),
+    other: sentence("%{count}"),
+  };
+};
 
 export default {
   title: "Your patterns",

@@ -5,7 +5,7 @@ export const MIN_STASHES = 8;
 export const MIN_DECISIONS = 5;
 const MIN_GAP_POINTS = 30;
 // Someone who looks every week gives chance many tries, so the usual 0.05 would be far too loose.
-const MAX_CHANCE = 0.004;
+const MAX_CHANCE = 0.0045;
 
 const isRegret = ({ regret }) => regret === "regret";
 const isTwoThirds = ({ count, total }) => 3 * count >= 2 * total;

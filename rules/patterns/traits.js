@@ -1,4 +1,5 @@
-import uniq from "lodash/uniq";
+import countBy from "lodash/countBy";
+import { MIN_REGRET_ANSWERS } from "../decision";
 import { priceBand } from "../item";
 
 // The ways in which items are grouped. `groups(items)` names the groups worth trying, and
@@ -18,7 +19,7 @@ const wasStashedIn = (item, start) =>
   Number.isInteger(item.stashedMinute) ? isInSpan(hourOf(item), start) : null;
 
 const HOST = /^https?:\/\/(?:[^/]*@)?(?:www\.|m\.)?([^/:?#]+)/;
-const shopOf = ({ sourceUrl }) => sourceUrl?.match(HOST)?.[1];
+export const shopOf = ({ sourceUrl }) => sourceUrl?.match(HOST)?.[1];
 
 /** A price band in one currency, as "USD-low". */
 export const bandGroup = (currency, band) => `${currency}-${band}`;
@@ -33,7 +34,11 @@ export const splitBand = (group) => {
   return { currency, band };
 };
 
-const groupsBy = (keyOf) => (items) => uniq(items.map(keyOf)).filter(Boolean);
+// No pattern has a smaller group, so most of 100 shops or categories are never counted.
+const groupsBy = (keyOf) => (items) =>
+  Object.entries(countBy(items.map(keyOf).filter(Boolean)))
+    .filter(([, count]) => count >= MIN_REGRET_ANSWERS)
+    .map(([group]) => group);
 
 const keyed = (keyOf) => ({
   groups: groupsBy(keyOf),

@@ -53,14 +53,18 @@ export const withCategory = async (db, group) =>
       }
     : group;
 
+const withCategories = (db, patterns) =>
+  Promise.all(patterns.map((pattern) => withCategory(db, pattern)));
+
 /** Every pattern that holds today, the strongest first. */
 export const readPatterns = async (db) =>
-  Promise.all((await find(db, {})).map((found) => withCategory(db, found)));
+  withCategories(db, await find(db, {}));
 
-/**
- * The strongest pattern of regret that fits `item`, or null. A form gives the fields that it has
- * of `categoryId`, `priceMinor`, `currency`, `sourceUrl` and `stashedMinute`.
- */
+/** Those that rest on regret answers, for `strongestFor`. */
+export const readWarnings = async (db) =>
+  withCategories(db, await findWarnings(db));
+
+/** The strongest pattern of regret that fits a stashed `item`, or null. */
 export const readStrongestPattern = async (db, { item }) =>
   withCategory(db, strongestFor(await findWarnings(db), item));
 

@@ -1,18 +1,22 @@
-import sortBy from "lodash/sortBy";
+import groupBy from "lodash/groupBy";
 import { totalOf } from "../../rules/totals";
 import {
-  addWeeks,
   lastWeekOf,
   summarise,
   sundayOf,
   totalsByEvent,
+  USUAL_WEEKS,
+  usualWeek,
 } from "../../rules/weekly";
-import { mondayOf } from "../../utils/dates";
+import { addDays, mondayOf, monthOf } from "../../utils/dates";
 import { all } from "../db/rows";
-import { readReady } from "./items";
-import { readList, readListTotal } from "./weekItems";
+import { readGoal } from "./goal";
+import { readAnswerCounts, readList, readListTotal } from "./itemLists";
+import { readWeekPattern } from "./patterns";
+import { readSpending } from "./spending";
 
-const DUE_SHOWN = 3;
+export const MAX_PHOTOS = 6;
+const MONDAY = "date(day, '-6 days', 'weekday 1')";
 
 const readDayTotals = (db, { from, to }) =>
   all(db, "SELECT * FROM dayTotals WHERE day BETWEEN ? AND ?", [from, to]);
@@ -20,6 +24,46 @@ const readDayTotals = (db, { from, to }) =>
 /** What was stashed, skipped and bought between two dates. */
 export const readTotals = async (db, { currency, ...days }) =>
   totalsByEvent(await readDayTotals(db, days), currency);
+
+/** The latest weeks before the Monday `before` in which something happened, newest first. */
+export const readActiveWeeks = async (db, { before, limit, currency }) => {
+  const rows = await all(
+    db,
+    `SELECT ${MONDAY} AS week, event, currency, sum(minor) AS minor, sum(count) AS count,
+       sum(unpriced) AS unpriced
+     FROM dayTotals WHERE day < $before AND day >= (
+       SELECT min(week) FROM (
+         SELECT DISTINCT ${MONDAY} AS week FROM dayTotals WHERE day < $before
+         ORDER BY day DESC LIMIT $limit))
+     GROUP BY week, event, currency ORDER BY week DESC`,
+    { $before: before, $limit: limit },
+  );
+  return Object.entries(groupBy(rows, "week")).map(([week, group]) => ({
+    week,
+    totals: totalsByEvent(group, currency),
+  }));
+};
+
+/** What a week's sentence is made from. */
+export const readWeekStory = async (db, view) =>
+  summarise(
+    await readDayTotals(db, { from: view.week, to: sundayOf(view.week) }),
+    view,
+  );
+
+/** The top of a summary, read together so that it changes in one paint. */
+export const readWeek = async (db, view) => {
+  const { week, currency } = view;
+  const photosOf = (list) =>
+    readList(db, { list, from: week, to: sundayOf(week), limit: MAX_PHOTOS });
+  const [story, earlier, skipped, bought] = await Promise.all([
+    readWeekStory(db, view),
+    readActiveWeeks(db, { before: week, limit: USUAL_WEEKS, currency }),
+    photosOf("skipped"),
+    photosOf("bought"),
+  ]);
+  return { ...story, usual: usualWeek(earlier), photos: { skipped, bought } };
+};
 
 // Counting back from the all-time total reads only the days since.
 const readKeptBy = (db, day) =>
@@ -32,62 +76,42 @@ const readKeptBy = (db, day) =>
     [day],
   );
 
-const DECIDED =
-  "FROM items INDEXED BY itemsByDecision WHERE decidedOn BETWEEN ? AND ?";
-
-// Beside `max`, SQLite takes the other columns from the row that holds the maximum.
-const readBiggestSkips = (db, days) =>
-  all(
-    db,
-    `SELECT *, max(priceMinor) ${DECIDED} AND state = 'skipped' AND priceMinor > 0
-     GROUP BY currency`,
-    days,
-  );
-
-const readScores = (db, days) =>
-  all(
-    db,
-    `SELECT state, round(avg(worthItScore)) AS average, count(*) AS count
-     ${DECIDED} AND worthItScore IS NOT NULL GROUP BY state ORDER BY state DESC`,
-    days,
-  );
-
-const readAnswers = (db, days) =>
-  all(
-    db,
-    `SELECT regret, count(*) AS count FROM items INDEXED BY regretsByDay
-     WHERE regretOn BETWEEN ? AND ? GROUP BY regret ORDER BY regret`,
-    days,
-  );
-
-const readNext = async (db, { today, currency }) => {
-  const due = { list: "due", to: sundayOf(mondayOf(today)) };
-  const [[ready], dueItems, dueTotal] = await Promise.all([
-    readReady(db, { limit: 1 }),
-    readList(db, { ...due, limit: DUE_SHOWN }),
-    readListTotal(db, { ...due, currency }),
-  ]);
-  return { readyId: ready?.id ?? null, dueItems, dueCount: dueTotal.count };
+const readGoalMove = async (db, { from, to }) => {
+  const atEnd = await readGoal(db, { to });
+  if (!atEnd) return null;
+  const atStart = await readGoal(db, { to: addDays(from, -1) });
+  return { name: atEnd.name, from: atStart?.percent ?? 0, to: atEnd.percent };
 };
 
-/** All that a weekly summary shows, read together so that it changes in one paint. */
-export const readWeek = async (db, { week, today, firstDay, currency }) => {
-  const sunday = sundayOf(week);
-  const days = [week, sunday];
-  const [rows, keptByEnd, skips, scores, answers, next] = await Promise.all([
-    readDayTotals(db, { from: addWeeks(week, -1), to: sunday }),
-    readKeptBy(db, sunday),
-    readBiggestSkips(db, days),
-    readScores(db, days),
-    readAnswers(db, days),
-    week >= lastWeekOf(today) ? readNext(db, { today, currency }) : null,
+const readNext = async (db, { today, currency }) => {
+  const [[ready], due] = await Promise.all([
+    readList(db, { list: "ready", limit: 1 }),
+    readListTotal(db, { list: "due", to: sundayOf(mondayOf(today)), currency }),
   ]);
-  return {
-    ...summarise(rows, { week, today, firstDay, currency }),
-    keptByEnd: totalOf(keptByEnd, currency),
-    biggestSkips: sortBy(skips, (item) => item.currency !== currency),
-    scores,
-    answers,
-    next,
-  };
+  return { readyId: ready?.id ?? null, dueCount: due.count };
+};
+
+/** A week's outside purchases, and the budget of the month in which it ends or now stands. */
+const readSpendingOf = async (db, { today, ...scope }) => {
+  const month = monthOf(scope.to < today ? scope.to : today);
+  const [elsewhere, { budget }] = await Promise.all([
+    readListTotal(db, { list: "elsewhere", ...scope }),
+    readSpending(db, { month, currency: scope.currency }),
+  ]);
+  return { elsewhere, month, budget };
+};
+
+/** The rest of a summary, which is drawn after its top. */
+export const readWeekRest = async (db, { week, today, currency, pro }) => {
+  const days = { from: week, to: sundayOf(week) };
+  const [pattern, goal, next, spending, answers, kept] = await Promise.all([
+    readWeekPattern(db, { week }),
+    readGoalMove(db, days),
+    week >= lastWeekOf(today) ? readNext(db, { today, currency }) : null,
+    pro ? readSpendingOf(db, { ...days, today, currency }) : null,
+    readAnswerCounts(db, days),
+    readKeptBy(db, days.to),
+  ]);
+  const keptByEnd = totalOf(kept, currency);
+  return { week, pattern, goal, next, spending, answers, keptByEnd };
 };

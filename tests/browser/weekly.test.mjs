@@ -8,7 +8,7 @@ const open = async (t, options) => {
   const app = await openBrowser({ now: NOW, ...options });
   t.after(() => app.close());
   await app.seed([...TWO_WEEKS, { state: "ready", days: 1 }]);
-  const kept = app.page.getByTestId("week-kept");
+  const kept = app.page.getByTestId("week-skipped");
   return {
     ...app,
     keeps: (amount) => kept.getByText(amount, { exact: true }).waitFor(),
@@ -42,7 +42,7 @@ test("last week's summary leads to its items, follows an edit, and is shared", a
   assert.doesNotMatch(text, /controller/);
 
   await app.button("Next week").click();
-  await app.button("1 item is ready").click();
+  await app.button("1 to decide").click();
   await app.button("Skip it").click();
   await app.button("Done").click();
   await app.keeps("$45.00");

@@ -1,3 +1,4 @@
+import range from "lodash/range";
 import { randomUUID } from "node:crypto";
 import { weekAnnouncedAt, WEEKLY_ID } from "../../rules/reminders";
 import { decideItem } from "../../services/commands/decisions";
@@ -6,7 +7,11 @@ import { changeSettings } from "../../services/commands/settings";
 import { read } from "../../services/db/connection";
 import { overviewStore } from "../../services/sync/live";
 import { forgetArmed } from "../../services/notifier/syncNotifications";
-import { readWeek } from "../../services/queries/weekly";
+import {
+  readList,
+  readPatternSections,
+} from "../../services/queries/itemLists";
+import { readWeek, readWeekRest } from "../../services/queries/weekly";
 import { sync } from "../../services/sync";
 import { addDays } from "../../utils/dates";
 import { rowsOf, seed } from "../support/data";
@@ -47,16 +52,20 @@ const skipAt = async (time, priceMinor) => {
 };
 
 const summaryOf = (week) =>
-  read((db) =>
-    readWeek(db, { ...overviewStore.getState(), week, currency: "USD" }),
-  );
+  read(async (db) => {
+    const view = { ...overviewStore.getState(), week, currency: "USD" };
+    return { ...(await readWeek(db, view)), ...(await readWeekRest(db, view)) };
+  });
 
 const keptByDay = async (week) => {
   const { days } = await summaryOf(week);
   expect(days.map(({ stashed }) => stashed)).toEqual(
     days.map(({ skipped }) => skipped),
   );
-  return days.map(({ skipped }) => skipped.minor);
+  return range(7).map(
+    (index) =>
+      days.find(({ day }) => day === addDays(week, index))?.skipped.minor ?? 0,
+  );
 };
 
 const weeklyEntry = async () =>
@@ -113,7 +122,11 @@ describe.each(ZONES)("in %s", (zone) => {
       jest.setSystemTime(end - HOUR);
       await sync();
       const { next } = await summaryOf(week);
-      expect(next.dueItems.map(({ id }) => id)).toEqual([inTime.id]);
+      const due = await read((db) =>
+        readList(db, { list: "due", to: addDays(week, 6), limit: 9 }),
+      );
+      expect(next.dueCount).toBe(1);
+      expect(due.map(({ id }) => id)).toEqual([inTime.id]);
     },
   );
 
@@ -129,6 +142,31 @@ describe.each(ZONES)("in %s", (zone) => {
       );
       expect(await keptByDay("2026-12-28")).toEqual([0, 0, 0, 0, 0, 0, 1]);
       expect(await keptByDay("2027-01-04")).toEqual([20, 0, 0, 0, 0, 0, 0]);
+    });
+
+    test("late stashes stay late, and a week's pattern lists what it counts", async () => {
+      for (const day of range(8))
+        await skipAt(local(`2027-01-03T23:5${day}`), 1);
+      await skipAt(local("2027-01-04T00:00"), 20);
+
+      travelTo(to);
+      const { pattern } = await summaryOf("2026-12-28");
+      expect(pattern).toMatchObject({
+        kind: "when",
+        group: "22",
+        count: 8,
+        total: 8,
+      });
+      const [heading, ...items] = await read((db) =>
+        readPatternSections(db, {
+          candidate: pattern,
+          to: pattern.to,
+          currency: "USD",
+          offset: 0,
+          limit: 30,
+        }),
+      );
+      expect([heading.total.count, items.length]).toEqual([8, 8]);
     });
   });
 });

@@ -26,4 +26,26 @@ const TWO_WEEKS = [
   bought("Desk fan", "Home", 5200, 33, { score: 65 }),
 ];
 
-module.exports = { on, TWO_WEEKS };
+// Their times of day are spread, so that only what a test plants stands out.
+const buys = (count, regret, more) =>
+  Array.from({ length: count }, (_, index) => ({
+    state: "bought",
+    decidedAt: on(1),
+    regretAt: on(22),
+    stashedMinute: (index * 500) % 1440,
+    regret,
+    ...more,
+  }));
+
+/** 6 of 7 Clothing buys regretted and 1 of 10 others, from the week of 28 December. */
+const REGRETTED_CLOTHES = [
+  ...buys(2, "regret"),
+  ...buys(4, "regret", { regretAt: on(30) }),
+  ...buys(1, "glad"),
+  ...buys(4, "glad", { category: "Hobbies" }),
+  ...buys(4, "unsure", { category: "Home" }),
+  ...buys(1, "glad", { category: "Home" }),
+  ...buys(1, "regret", { category: "Other" }),
+];
+
+module.exports = { buys, on, REGRETTED_CLOTHES, TWO_WEEKS };

@@ -63,11 +63,21 @@ describe("the card on Stash", () => {
     Notifier.status = "denied";
     await seed(...TWO_WEEKS);
     await launch();
-    see("$163.00 kept");
+    see("You let go of 3 things and kept $163. You bought 2, for $82.");
     await tap(CARD);
     see("Dec 28 – Jan 3");
     await tap("Back");
     seeNo(CARD);
+  });
+
+  test("is not used up by a summary left open behind another screen over Sunday midnight", async () => {
+    await seed(...TWO_WEEKS, { state: "skipped" });
+    await launch("/screens/WeeklySummary?week=2027-01-04");
+    await tap(/^Skipped: 1/);
+    await comeBackAfter(5 * DAY);
+    await relaunch();
+    see(CARD);
+    see(/^You let go of 1 thing and kept \$45/);
   });
 
   test("stays dismissed, returns for the next week, and skips a quiet one", async () => {
@@ -79,7 +89,7 @@ describe("the card on Stash", () => {
 
     await comeBackAfter(5 * DAY);
     see(CARD);
-    see("1 stashed");
+    see("You stashed 1 thing, worth $45, to decide on later.");
 
     await comeBackAfter(7 * DAY);
     seeNo(CARD);

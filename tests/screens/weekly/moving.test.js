@@ -41,7 +41,7 @@ test("arrows run from the first week of use to the current one", async () => {
   await tap("Previous week");
   await tap("Previous week");
   see("Dec 21 – Dec 27, 2026");
-  expect(screen.getByTestId("week-kept")).toHaveTextContent("$122.00");
+  expect(screen.getByTestId("week-skipped")).toHaveTextContent(/\$122\.00/);
   expect(control("Previous week")).toBeDisabled();
 
   await tap("Next week");
@@ -78,8 +78,13 @@ test("a week before the first is quiet, and leads on to the first", async () => 
   see("Dec 21 – Dec 27, 2026");
 });
 
-test("a link to items with a bad day and list opens the week's", async () => {
-  await launch("/screens/WeekItems?day=x&list=constructor&week=2026-12-28");
+test.each([
+  "day=x&list=constructor",
+  "list=pattern&kind=constructor&trait=shop&group=x",
+  "list=pattern&kind=compared&trait=band&group=USD-huge",
+  "list=pattern&kind=when&trait=hours",
+])("a link to items with %s opens the week's", async (query) => {
+  await launch(`/screens/Items?${query}&week=2026-12-28`);
   see("3 items · $163.00");
 });
 
@@ -97,5 +102,5 @@ test("Sunday ends the week in a locale whose weeks start on it", async () => {
   expect(getLocales()[0].languageTag).toBe("en-US");
   expect(moment.localeData().firstDayOfWeek()).toBe(0);
   see("Dec 28 – Jan 3");
-  expect(screen.getByTestId("week-kept")).toHaveTextContent("$163.01");
+  expect(screen.getByTestId("week-skipped")).toHaveTextContent(/\$163\.01/);
 });
