@@ -38,7 +38,9 @@ const isDecided = (item) => !isActive(item);
 const isScored = ({ answers }) => answers !== null;
 const hasState = (state) => (item) => item.state === state;
 const flag = optional(boolean, () => false);
-const link = { read: (value) => toWebLink(value) ?? undefined };
+const link = {
+  read: (value) => (typeof value === "string" && toWebLink(value)) || undefined,
+};
 
 // A link to anything else is dropped, so a chain can't be a circle.
 const earlierItem = {
