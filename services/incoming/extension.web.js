@@ -1,12 +1,18 @@
 import { HAND_OVER_EVENT } from "../../utils/shareLink";
 
-/** Calls `open` with each share route that the extension sends to this tab. Gives a function to stop. */
+/** Calls `open` with each share route that the extension, or a second tab of the app, sends to this one. Gives a function to stop. */
 export const onExtensionShare = (open) => {
   const take = (event) => {
-    if (!/^share\?/.test(event.detail)) return;
+    const route = event.detail ?? event.data;
+    if (!/^share\?/.test(route)) return;
     event.preventDefault();
-    open(`/${event.detail}`);
+    open(`/${route}`);
   };
+  const otherTabs = new BroadcastChannel(HAND_OVER_EVENT);
+  otherTabs.onmessage = take;
   window.addEventListener(HAND_OVER_EVENT, take);
-  return () => window.removeEventListener(HAND_OVER_EVENT, take);
+  return () => {
+    otherTabs.close();
+    window.removeEventListener(HAND_OVER_EVENT, take);
+  };
 };

@@ -1,1 +1,0 @@
-export { onExtensionShare as onHandOver } from "./extension";
