@@ -8,6 +8,8 @@ config.resolver.assetExts.push("wasm");
 const UNUSED = new Map([
   ["expo-symbols", /expo-router.build.native-tabs/],
   ["@expo/vector-icons/MaterialCommunityIcons", /react-native-paper/],
+  // Expo takes this for another name of the one above.
+  ["react-native-vector-icons/MaterialCommunityIcons", /react-native-paper/],
 ]);
 
 config.resolver.resolveRequest = (context, name, platform) =>
