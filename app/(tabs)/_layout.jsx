@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import TabNavigator from "../../components/shell/TabNavigator";
+import useWarmUp from "../../components/shell/useWarmUp";
 import useFlag from "../../components/store/useFlag";
 
 const TABS = [
@@ -9,7 +10,17 @@ const TABS = [
   { name: "Settings", title: "settings.title", icon: "settings" },
 ];
 
+const COMMON_SCREENS = [
+  () => require("../screens/ItemForm"),
+  () => require("../screens/Decide"),
+  () => require("./Progress"),
+  () => require("../screens/WeeklySummary"),
+  () => require("../screens/WorthIt"),
+  () => require("../screens/ItemDetail"),
+];
+
 const TabsLayout = () => {
+  useWarmUp(COMMON_SCREENS);
   if (!useFlag("onboarded")) return <Redirect href="/screens/Onboarding" />;
   return <TabNavigator tabs={TABS} />;
 };

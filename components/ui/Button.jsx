@@ -6,6 +6,7 @@ import { asCaption } from "./platform";
 import Text, { TYPE } from "./Text";
 import Touchable from "./Touchable";
 import useFitsPaper from "./useFitsPaper";
+import usePaints from "./usePaints";
 
 const KINDS = {
   primary: { fill: "accent", tone: "onAccent" },
@@ -27,13 +28,14 @@ const Button = ({
   ...props
 }) => {
   const { colors } = useTheme();
+  const paints = usePaints();
   const { fill, border, tone } = KINDS[kind];
   // Paper disables a control that has no handler, and keeps its colours.
   const press = disabled || locked ? undefined : onPress;
   const frame = [
     styles.button,
-    fill && { backgroundColor: colors[fill] },
-    border && [styles.outlined, { borderColor: colors[border] }],
+    paints.fill[fill],
+    border && [styles.outlined, paints.border[border]],
     disabled && styles.disabled,
   ];
   const picture = icon && <Icon name={icon} size={20} tone={tone} />;

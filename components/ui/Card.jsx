@@ -1,18 +1,18 @@
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { GUTTER, RADIUS } from "../Theme";
 import Touchable from "./Touchable";
+import usePaints from "./usePaints";
 
 /** A button when given `onPress` and a `label`. `flush` lets content reach the edges. */
 const Card = ({ flush, style, ...props }) => {
-  const { colors } = useTheme();
+  const { fill } = usePaints();
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface
       style={[
         styles.card,
         flush ? styles.flush : styles.padded,
-        { backgroundColor: colors.card },
+        fill.card,
         style,
       ]}
       {...props}

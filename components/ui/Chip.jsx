@@ -6,6 +6,7 @@ import { useFontScale } from "./platform";
 import Text, { TYPE } from "./Text";
 import Touchable from "./Touchable";
 import useFitsPaper from "./useFitsPaper";
+import usePaints from "./usePaints";
 
 // A chip is 40 high, and takes taps this far above and below.
 const REACH = 4;
@@ -13,11 +14,9 @@ const REACH = 4;
 const TINTS = { green: "greenTint", amber: "amberTint" };
 
 const Label = ({ label, icon, tone }) => {
-  const { colors } = useTheme();
+  const { fill } = usePaints();
   return (
-    <View
-      style={[styles.tag, { backgroundColor: colors[TINTS[tone] ?? "page"] }]}
-    >
+    <View style={[styles.tag, fill[TINTS[tone] ?? "page"]]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="caption" weight="semibold" tone={tone} style={styles.text}>
         {label}
@@ -28,14 +27,13 @@ const Label = ({ label, icon, tone }) => {
 
 const Control = ({ label, text, icon, tone, onPress, style, ...props }) => {
   const { colors } = useTheme();
+  const { ink, fill, border } = usePaints();
   const fontScale = useFontScale();
   const tint = TINTS[tone];
   const frame = [
     styles.chip,
-    {
-      backgroundColor: colors[tint ?? "card"],
-      borderColor: colors[tint ? tone : "track"],
-    },
+    fill[tint ?? "card"],
+    border[tint ? tone : "track"],
   ];
   const picture = icon && <Icon name={icon} size={16} tone={tone} />;
 
@@ -48,7 +46,7 @@ const Control = ({ label, text, icon, tone, onPress, style, ...props }) => {
         rippleColor={colors.pressed}
         onPress={onPress}
         style={[frame, styles.paper, { height: 20 + 20 * fontScale }, style]}
-        textStyle={[TYPE.small, styles.paperText, { color: colors[tone] }]}
+        textStyle={[TYPE.small, styles.paperText, ink[tone]]}
       >
         {text ?? label}
       </PaperChip>

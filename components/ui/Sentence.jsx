@@ -1,15 +1,10 @@
 import { Text as NativeText } from "react-native";
-import { useTheme } from "react-native-paper";
-import { FONTS } from "../Theme";
-import Text from "./Text";
+import Text, { WEIGHTS } from "./Text";
+import usePaints from "./usePaints";
 
 /** Text from `tParts`, with its marked parts in bold, and in `boldTone` if given. */
 const Sentence = ({ parts, boldTone, ...props }) => {
-  const { colors } = useTheme();
-  const strong = [
-    { fontFamily: FONTS.bold },
-    boldTone && { color: colors[boldTone] },
-  ];
+  const strong = [WEIGHTS.bold, usePaints().ink[boldTone]];
   return (
     <Text {...props}>
       {parts.map(({ text, bold }, index) =>

@@ -1,7 +1,8 @@
+import mapValues from "lodash/mapValues";
 import { StyleSheet, Text as NativeText } from "react-native";
-import { useTheme } from "react-native-paper";
 import { FONTS } from "../Theme";
 import { textSize } from "./platform";
+import usePaints from "./usePaints";
 
 /** `variant` is a key of `TYPE`, `tone` a palette colour, and `amount` gives tabular figures. */
 const Text = ({
@@ -13,13 +14,13 @@ const Text = ({
   style,
   ...props
 }) => {
-  const { colors } = useTheme();
+  const { ink } = usePaints();
   return (
     <NativeText
       style={[
         TYPE[variant],
-        { color: colors[tone] },
-        weight && { fontFamily: FONTS[weight] },
+        ink[tone],
+        WEIGHTS[weight],
         amount && styles.amount,
         center && styles.center,
         style,
@@ -44,6 +45,10 @@ export const TYPE = StyleSheet.create({
   heading: type(22, 28, "bold"),
   figure: type(40, 48, "bold"),
 });
+
+export const WEIGHTS = StyleSheet.create(
+  mapValues(FONTS, (fontFamily) => ({ fontFamily })),
+);
 
 const styles = StyleSheet.create({
   amount: { fontVariant: ["tabular-nums"] },
