@@ -4,6 +4,7 @@ import { readWait, toWaitValues, waitSchema } from "../../rules/forms/wait";
 import { changeSettings } from "../../services/commands/settings";
 import { askPermission } from "../../services/sync/askPermission";
 import { t } from "../../utils/i18n";
+import RestoreButton from "../data/RestoreButton";
 import WaitField from "../inputs/WaitField";
 import CurrencyRow from "../inputs/CurrencyRow";
 import Screen from "../shell/Screen";
@@ -59,6 +60,7 @@ const OnboardingScreen = () => {
             {t("onboarding.notifications")}
           </Note>
           <Note icon="lock-closed-outline">{t("onboarding.privacy")}</Note>
+          <RestoreButton />
         </Screen>
       )}
     </Formik>

@@ -1,13 +1,12 @@
 import { router, Stack } from "expo-router";
 import { useEffect } from "react";
 import { onExtensionShare } from "../../services/incoming/extension";
-import useUndoAnnouncements from "./useUndoAnnouncements";
 import ActionMenu from "../ui/ActionMenu";
+import UndoAnnouncer from "./UndoAnnouncer";
 import useReminderLinks from "./useReminderLinks";
 
 const AppStack = () => {
   useReminderLinks();
-  useUndoAnnouncements();
   useEffect(() => onExtensionShare((route) => router.push(route)), []);
   return (
     <>
@@ -21,6 +20,7 @@ const AppStack = () => {
         />
       </Stack>
       <ActionMenu />
+      <UndoAnnouncer />
     </>
   );
 };

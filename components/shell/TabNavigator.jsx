@@ -1,4 +1,6 @@
-import { Tabs } from "expo-router/js-tabs";
+import { BottomTabBar, Tabs } from "expo-router/js-tabs";
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../../utils/i18n";
@@ -8,6 +10,7 @@ import { useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import useColumnMargin from "../ui/useColumnMargin";
+import WhileInFront from "./WhileInFront";
 
 const HEIGHT = 58;
 // Past this, four labels no longer fit a small phone, and the icons stand alone.
@@ -38,6 +41,19 @@ const tabLabel = ({ focused, children }) => (
   </Text>
 );
 
+// The navigator draws its bar three times for a change of tab.
+const Bar = memo(
+  BottomTabBar,
+  (last, next) =>
+    last.descriptors === next.descriptors && isEqual(last.insets, next.insets),
+);
+
+const tabBar = (props) => (
+  <WhileInFront>
+    <Bar {...props} />
+  </WhileInFront>
+);
+
 /** Each of `tabs` is `{ name, title, icon }`. */
 const TabNavigator = ({ tabs }) => {
   const { bottom, left } = useSafeAreaInsets();
@@ -45,6 +61,7 @@ const TabNavigator = ({ tabs }) => {
   const margin = useColumnMargin() - GUTTER + left;
   return (
     <Tabs
+      tabBar={tabBar}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -12,7 +12,7 @@ import Touchable from "../ui/Touchable";
 
 const UndoToast = ({ undo, onDismiss }) => {
   const [msLeft] = useState(() => undoEndsAt(undo) - clock.now());
-  const message = t(`decide.toast.${undo.state}`, { name: undo.title });
+  const message = t(`ui.undo.toast.${undo.state}`, { name: undo.title });
   return (
     <Toast
       message={message}
@@ -22,13 +22,13 @@ const UndoToast = ({ undo, onDismiss }) => {
       onDismiss={onDismiss}
     >
       <Touchable
-        label={t("decide.undo")}
+        label={t("ui.undo.label")}
         hint={message}
         onPress={() => attempt(undoDecision(undo.itemId))}
         style={styles.action}
       >
         <Text variant="small" weight="bold" tone="toastAction">
-          {t("decide.undo")}
+          {t("ui.undo.label")}
         </Text>
       </Touchable>
     </Toast>

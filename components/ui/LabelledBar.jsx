@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { joinList } from "../../services/wording/format";
 import Bar from "./Bar";
 import Inline from "./Inline";
 import Text from "./Text";
@@ -20,7 +21,7 @@ const LabelledBar = ({ label, value, detail, share, tone, ...props }) => {
   );
   return props.onPress ? (
     <Touchable
-      label={[label, value, detail].join(", ")}
+      label={joinList([label, value, detail])}
       style={styles.bar}
       {...props}
     >

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { joinList } from "../../services/wording/format";
 import { GAP, GUTTER } from "../Theme";
 import Icon from "./Icon";
 import Inline from "./Inline";
@@ -33,7 +34,7 @@ const Row = ({ icon, label, detail, value, danger, trailing, ...props }) => {
   return props.onPress ? (
     <Touchable
       label={label}
-      caption={[value, detail].filter(Boolean).join(". ")}
+      caption={joinList([value, detail])}
       style={styles.row}
       {...props}
     >

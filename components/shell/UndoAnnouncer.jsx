@@ -5,18 +5,17 @@ import { announce } from "../ui/platform";
 import { undoKey } from "./useOpenUndos";
 
 /** Tells screen readers of each Undo once, however many screens its toast then follows. */
-const useUndoAnnouncements = () => {
+const UndoAnnouncer = () => {
   const undos = useOverview("undos");
   const told = useRef([]);
   useEffect(() => {
     for (const undo of undos) {
       if (told.current.includes(undoKey(undo))) continue;
-      announce(
-        `${t(`decide.toast.${undo.state}`, { name: undo.title })}. ${t("decide.undoOffer")}`,
-      );
+      announce(t(`ui.undo.announcement.${undo.state}`, { name: undo.title }));
     }
     told.current = undos.map(undoKey);
   }, [undos]);
+  return null;
 };
 
-export default useUndoAnnouncements;
+export default UndoAnnouncer;
