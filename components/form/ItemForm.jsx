@@ -27,8 +27,13 @@ const ItemForm = ({ title, editor, onSave, children }) => {
   const { form, item, scrollRef, cursorProps } = editor;
   const isOpen = !item.decidedAt;
   const isKeyboardOpen = useIsKeyboardOpen();
-  const isTight = useIsCramped() || isKeyboardOpen;
-  const hint = isOpen && <WaitHint editor={editor} />;
+  const isCramped = useIsCramped();
+  const isTight = isCramped || isKeyboardOpen;
+  const hint = isOpen && (
+    <Later>
+      <WaitHint editor={editor} />
+    </Later>
+  );
 
   return (
     <FormikProvider value={form}>
@@ -39,7 +44,10 @@ const ItemForm = ({ title, editor, onSave, children }) => {
         footer={
           <>
             {!isTight && hint}
-            <SaveNote editor={editor} />
+            <SaveNote
+              editor={editor}
+              warningsOnly={isCramped && isKeyboardOpen}
+            />
             <Button
               label={t("common.save")}
               locked={form.isSubmitting}

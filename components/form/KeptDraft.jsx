@@ -14,6 +14,8 @@ import { followSave } from "./followSave";
 const KeptDraft = ({ draft: { id, title }, isInUse }) => {
   const pro = useOverview("pro");
   const [isStarted, setStarted] = useState(false);
+  const [wasUsed, setUsed] = useState(false);
+  if (isInUse && !wasUsed) setUsed(true);
 
   useEffect(() => {
     if (pro) attempt(startDraft(id)).then((done) => setStarted(Boolean(done)));
@@ -21,8 +23,8 @@ const KeptDraft = ({ draft: { id, title }, isInUse }) => {
 
   useFocusEffect(
     useCallback(() => {
-      if (isStarted && !isInUse) followSave({ id }, { justSaved: "1" });
-    }, [id, isStarted, isInUse]),
+      if (isStarted && !wasUsed) followSave({ id }, { justSaved: "1" });
+    }, [id, isStarted, wasUsed]),
   );
 
   return (

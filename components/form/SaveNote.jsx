@@ -29,7 +29,7 @@ const dueSentence = ({ dueAt, isQuiet }, now) => {
 };
 
 /** What Save will do: when the wait will end, and any change that the user may not expect. */
-const SaveNote = ({ editor: { form, item } }) => {
+const SaveNote = ({ editor: { form, item }, warningsOnly }) => {
   const now = useNow();
   const fields = toItemFields(form.values, deviceLocale());
   const { warning, due } = saveEffect(item, fields, {
@@ -48,7 +48,7 @@ const SaveNote = ({ editor: { form, item } }) => {
           })}
         </Note>
       )}
-      {due && (
+      {due && !warningsOnly && (
         <Text variant="small" tone="muted">
           {dueSentence(due, now)}
         </Text>

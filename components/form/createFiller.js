@@ -1,3 +1,4 @@
+import isEmpty from "lodash/isEmpty";
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
@@ -5,6 +6,7 @@ import uniqWith from "lodash/uniqWith";
 import { foundPrice, shopName } from "../../rules/autofill";
 import { readPrice, toPriceValues } from "../../rules/forms/price";
 import { deviceLocale } from "../../services/device/locale";
+import { toWebLink } from "../../utils/links";
 
 const FOUND_FOR = { title: ["title"], price: ["priceMinor", "currency"] };
 
@@ -14,6 +16,8 @@ const FOUND_FOR = { title: ["title"], price: ["priceMinor", "currency"] };
  * `shared` those that came with a share.
  */
 const createFiller = ({ opened, blank, shared, isNew }) => {
+  // What was shared without a link is no link's to take back.
+  const linkless = toWebLink(opened.link) ? blank : { ...blank, ...shared };
   let form;
   // Ahead of the form's own between a write and the next render.
   let values = opened;
@@ -43,10 +47,10 @@ const createFiller = ({ opened, blank, shared, isNew }) => {
     return price && fits && toPriceValues(price, deviceLocale());
   };
 
-  const fill = (found) => {
+  const fill = (found, cursor = focused) => {
     // Text that lands under the cursor joins what is typed next.
-    withheld = { ...withheld, ...pick(found, FOUND_FOR[focused]) };
-    const takes = (field) => field !== focused && isFree(field);
+    withheld = { ...withheld, ...pick(found, FOUND_FOR[cursor]) };
+    const takes = (field) => field !== cursor && isFree(field);
     const changes = pickBy(
       {
         ...pickBy(pick(found, "title", "imageUri", "categoryId"), (_, field) =>
@@ -62,11 +66,10 @@ const createFiller = ({ opened, blank, shared, isNew }) => {
     return changes;
   };
 
-  const blur = () => {
+  const fillWithheld = () => {
     const found = withheld;
-    focused = null;
     withheld = {};
-    if (Object.keys(found).length > 0) fill(found);
+    if (!isEmpty(found)) fill(found, null);
   };
 
   return {
@@ -76,7 +79,10 @@ const createFiller = ({ opened, blank, shared, isNew }) => {
       values = latest.values;
     },
     focus: (field) => (focused = field),
-    blur,
+    blur: () => {
+      focused = null;
+      fillWithheld();
+    },
 
     /** Writes what was found into the free fields. Gives those it wrote. */
     fill,
@@ -100,14 +106,13 @@ const createFiller = ({ opened, blank, shared, isNew }) => {
     /** Takes back what came from an earlier link. */
     withdraw: () => {
       withheld = {};
-      const changes = pickBy(blank, (_, field) => isOurs(field));
-      write(changes);
-      ours = { ...ours, ...pick(blank, "title", "price") };
+      write(pickBy(linkless, (_, field) => isOurs(field)));
+      ours = { ...ours, ...pick(linkless, "title", "price") };
     },
 
     /** The values to save. With a page on its way, the shop stands in for a missing name. */
     finish: ({ isReading }) => {
-      blur();
+      fillWithheld();
       if (isReading && !values.title.trim())
         write({ title: shopName(values.link) });
       return values;

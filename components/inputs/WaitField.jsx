@@ -27,11 +27,12 @@ const WaitField = ({ label = t("form.wait"), withShort, compact }) => {
     withShort && pro && !isBrief
       ? [...SHORT_WAITS, ...DAY_PRESETS]
       : DAY_PRESETS;
-  const presetLabels = presets.map(waitLength);
-  const labelOf = (minutes) =>
-    !presets.includes(minutes) && presetLabels.includes(waitLength(minutes))
-      ? t("form.currentWait")
-      : waitLength(minutes);
+  const labelOf = (minutes) => {
+    const length = waitLength(minutes);
+    const readsLikeAPreset =
+      !presets.includes(minutes) && presets.map(waitLength).includes(length);
+    return readsLikeAPreset ? t("form.currentWait") : length;
+  };
   // The first chip and the chosen one name the unit for the rest.
   const textOf = (minutes) =>
     isBrief && minutes !== values.wait && DAY_PRESETS.indexOf(minutes) > 0

@@ -122,6 +122,14 @@ describe("with room", () => {
     );
   });
 
+  test("a name shared without a link outlasts the typing of one", async () => {
+    await shareToClosedApp("A new bike");
+    await tap("More details");
+    for (const link of ["shop.exam", "shop.examp", ""])
+      await type("Link", link);
+    expect(valueOf("Name")).toBe("A new bike");
+  });
+
   test("the extension's choices, category, bare price and inline photo arrive", async () => {
     const photo = btoa(JSON.stringify({ width: 80, height: 60 }));
     const route = toShareRoute({
