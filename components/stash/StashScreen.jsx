@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FREE_LIMIT, hasRoom } from "../../rules/tier";
 import { t } from "../../utils/i18n";
+import BackupCard from "../data/BackupCard";
 import MoneyKept from "../kept/MoneyKept";
 import NotificationBanner from "../reminders/NotificationBanner";
 import { openScreen } from "../shell/routes";
@@ -73,7 +74,9 @@ const StashScreen = () => {
         header={
           <>
             <MoneyKept />
-            <LastWeekCard />
+            <LastWeekCard>
+              <BackupCard />
+            </LastWeekCard>
             <NotificationBanner />
             <View>
               <Tabs tabs={tabs} value={tab} onChange={showTab} />

@@ -82,3 +82,26 @@ test("four taps 0.45 s apart all count, and Decide asks the doubt again in place
   await app.page.reload();
   await app.text("Worth-it score 100").waitFor();
 });
+
+test("2,000 active items and 300 regret prompts draw no more than a screenful of each", async (context) => {
+  const drawn = async (each, prompts) => {
+    await app.seed([
+      ...Array(each).fill({}),
+      ...Array(each).fill({ state: "ready" }),
+      ...Array(prompts).fill({ state: "bought", decidedAt: NOW - 15 * DAY }),
+    ]);
+    await app.visit();
+    await app
+      .button(/Ready, Not scored$/)
+      .first()
+      .waitFor();
+    await app.page.waitForTimeout(1000);
+    return app.page.locator("#root *").count();
+  };
+  const few = await drawn(20, 20);
+  const many = await drawn(980, 280);
+  context.diagnostic(`${few} elements with 40 items, ${many} with 2,000`);
+  assert.ok(many <= few * 1.1);
+  await app.button("300 buys to look back on").click();
+  assert.ok(await isInView(app.radio("Glad").first()));
+});
