@@ -30,8 +30,8 @@ const ItemRow = ({ item, now, screen = "ItemDetail", onLongPress }) => {
       label={joinList([
         item.title,
         priceLabel(item),
-        priceMark,
         status,
+        priceMark,
         scoreLabel(item.worthItScore),
         doubtLabel,
       ])}

@@ -92,7 +92,7 @@ test("a waiting item leads with its wait and its note, and deciding early comes 
 test("a price that came after Save is marked until it is confirmed", async () => {
   await seed({ priceUnseen: 1 });
   await launch();
-  await tap(/^Canvas trainers, \$45.00, Check the price/);
+  await tap(/^Canvas trainers, .*, Check the price/);
   await tap("Looks right");
   seeNo("Looks right");
   await tap("Back");
