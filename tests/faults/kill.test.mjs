@@ -8,7 +8,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
-import { bundleWriter } from "./bundleWriter.mjs";
+import { bundleForNode } from "./bundle.mjs";
 import { itemsAfter } from "./steps.js";
 
 const KILLS = 200;
@@ -70,7 +70,7 @@ test(`every acknowledged write survives ${KILLS} kills inside a transaction`, as
   t.after(() => rmSync(folder, { recursive: true }));
   const path = join(folder, "document/SQLite/cooldown.db");
   const run = {
-    writer: await bundleWriter(),
+    writer: await bundleForNode("writer"),
     folder,
     journal: `${path}-journal`,
   };

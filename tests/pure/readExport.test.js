@@ -1,6 +1,9 @@
 import fc from "fast-check";
 import set from "lodash/set";
+import { MAX_MEGABYTES } from "../../rules/export/limits";
 import { readExport } from "../../rules/export/readExport";
+import { SETTINGS_READERS, TABLE_READERS } from "../../rules/export/records";
+import { exportBytes } from "../../rules/export/writeExport";
 import Refusal from "../../rules/Refusal";
 import { localDay, localMinute } from "../../utils/dates";
 import { plainExport } from "../support/exportFile";
@@ -153,4 +156,47 @@ test("any value in any field is read or refused, and never crashes the reader", 
       ),
   );
   await fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test.each([
+  ["an object that can't be a string", '{"toString":1,"valueOf":1}'],
+  ["a very deep list", "[".repeat(50_000) + "]".repeat(50_000)],
+  ["a very deep object", `${'{"a":'.repeat(50_000)}1${"}".repeat(50_000)}`],
+])("%s anywhere is read or refused", async (_, json) => {
+  const paths = [
+    ...Object.keys(plainExport()),
+    "drafts",
+    "items.0.answers.usage",
+    ...Object.keys(SETTINGS_READERS).map((field) => `settings.${field}`),
+    ...Object.entries(TABLE_READERS).flatMap(([table, readers]) =>
+      Object.keys(readers).map((field) => `${table}.0.${field}`),
+    ),
+  ];
+  const crashes = [];
+  for (const path of paths) {
+    const text = JSON.stringify(set(plainExport(), path, "@"));
+    await readContent(text.replace('"@"', json)).catch(
+      (error) => error instanceof Refusal || crashes.push(path),
+    );
+  }
+  expect(crashes).toEqual([]);
+  await expect(readContent(json)).rejects.toThrow(Refusal);
+});
+
+test("near the size limit, whatever is restored can be exported and restored again", async () => {
+  const limit = jest.replaceProperty(MAX_MEGABYTES, "records", 0.05);
+  const outcomes = new Set();
+  for (let count = 40; count < 100; count += 3) {
+    const [item] = plainExport().items;
+    const items = Array.from({ length: count }, (_, id) => ({
+      ...item,
+      id: `${id}`,
+    }));
+    const data = await readWith("items", items).catch((error) => error);
+    outcomes.add(data instanceof Refusal);
+    if (data instanceof Refusal) expect(data.message).toMatch(/over 0.05 MB/);
+    else expect(await readContent(await exportBytes(data))).toEqual(data);
+  }
+  expect(outcomes.size).toBe(2);
+  limit.restore();
 });

@@ -105,7 +105,11 @@ describe("damage to what can be derived mends itself", () => {
   test("an index that only one screen reads", async () => {
     await seedLargeHistory();
     await launch();
-    await relaunchAfter(zeroed(pageOf("itemsByDecision")));
+    const { rootpage } = rowsOf("sqlite_schema").find(
+      ({ name }) => name === "itemsByDecision",
+    );
+    await relaunchAfter(zeroed(rootpage));
+    expect(filesAside()).toEqual([]);
     const quiet = jest.spyOn(console, "error").mockImplementation(() => {});
     await openTab("History");
     quiet.mockRestore();

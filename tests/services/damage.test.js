@@ -108,7 +108,6 @@ test(`after each of ${RUNS} kinds of damage the totals are right, by themselves 
     outcomes[failure ? "recovered" : wasRepaired ? "repaired" : "unharmed"]++;
   }
   fs.rmSync(untouched, { recursive: true });
-  console.log(outcomes);
   for (const count of Object.values(outcomes))
     expect(count).toBeGreaterThan(10);
 });

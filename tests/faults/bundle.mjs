@@ -1,4 +1,4 @@
-// Bundles the writer for plain Node: the app's services on a real SQLite file, without a phone's other parts.
+// Bundles a script for plain Node: the app's services on a real SQLite file, without a phone's other parts.
 import { build } from "esbuild";
 import { resolve } from "node:path";
 
@@ -6,6 +6,8 @@ const REPLACED = {
   "expo-sqlite": "node_modules/expo-sqlite/build/SQLiteDatabase.js",
   "./ExpoSQLite": "tests/support/doubles/sqlite.js",
   "expo-file-system": "tests/support/doubles/fileSystem.js",
+  "expo-sharing": "tests/support/doubles/documents.js",
+  "expo-document-picker": "tests/support/doubles/documents.js",
 };
 
 const STUBBED = {
@@ -14,11 +16,15 @@ const STUBBED = {
   "expo-crypto": 'export { randomUUID } from "node:crypto";',
   "expo-localization":
     'export const getLocales = () => [{ languageTag: "en-US", currencyCode: "USD" }];',
-  "react-native": 'export const Platform = { OS: "node" };',
+  "react-native": 'export const Platform = { OS: "node" }, AppState = {};',
   "./SQLiteDevToolsClient":
-    "exports.registerDatabaseForDevToolsAsync = () => {};",
+    "exports.registerDatabaseForDevToolsAsync = exports.unregisterDatabaseForDevToolsAsync = () => {};",
   "../notifier/syncNotifications":
-    "export const syncNotifications = async () => {};",
+    "export const syncNotifications = async () => {}, forgetArmed = () => {};",
+  "@react-native-async-storage/async-storage":
+    "export default { getItem: async () => null, mergeItem: async () => {} };",
+  "expo-secure-store": "exports.getItemAsync = async () => null;",
+  "../billing": "export const refreshEntitlement = () => {};",
 };
 
 const UNUSED = /^(expo|@react-native)/;
@@ -35,10 +41,10 @@ const withoutPhone = (bundler) => {
   }));
 };
 
-export const bundleWriter = async () => {
-  const outfile = "build/faults/writer.cjs";
+export const bundleForNode = async (name) => {
+  const outfile = `build/faults/${name}.cjs`;
   await build({
-    entryPoints: ["tests/faults/writer.js"],
+    entryPoints: [`tests/faults/${name}.js`],
     outfile,
     bundle: true,
     platform: "node",
