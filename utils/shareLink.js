@@ -1,7 +1,7 @@
 /** The event by which the extension hands a share route to the web app's open tab. */
 export const HAND_OVER_EVENT = "cooldown-share";
 
-/** The compact sheet's route for `{ url, text, title, priceMinor, currency, image }`, without its leading slash. */
+/** The compact sheet's route for the parameters in docs/saving.md, without its leading slash. */
 export const toShareRoute = (fields) => {
   const query = Object.entries(fields)
     .filter(([, value]) => value !== null && value !== undefined)

@@ -17,7 +17,14 @@ const CurrencyPicker = ({ value, onChange, onClose }) => {
     onChange(code);
   };
   return (
-    <Dialog fixed title={t("price.currency")} onDismiss={onClose}>
+    <Dialog
+      fixed
+      title={t("price.currency")}
+      onDismiss={onClose}
+      actions={
+        <Button kind="text" label={t("common.cancel")} onPress={onClose} />
+      }
+    >
       <Field
         hideLabel
         label={t("price.searchCurrencies")}
@@ -44,7 +51,6 @@ const CurrencyPicker = ({ value, onChange, onClose }) => {
           />
         )}
       />
-      <Button kind="text" label={t("common.cancel")} onPress={onClose} />
     </Dialog>
   );
 };

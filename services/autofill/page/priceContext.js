@@ -77,12 +77,21 @@ const countWords = (text) =>
  * `after` the rest of its own sentence. A figure in the middle of a sentence is not a price tag.
  */
 export const judgeWords = ({ label, note, before, after }, { priced }) => {
+  // In "was $60 now $45", only the words since the last figure are about this one.
+  const lastWords = label
+    .replace(/^.*\d[.,]\d\d\S*|^.*[$£€] ?\d+|^.*\d ?€/, "")
+    .split(" ")
+    .slice(-4)
+    .join(" ");
+  const labelled =
+    before.endsWith(":") ||
+    words.PRICE.test(before) ||
+    words.CURRENT.test(lastWords);
   const inProse =
-    !PRICE.test(before) &&
-    !before.endsWith(":") &&
-    (countWords(before) > 3 ||
-      (!priced && before && countWords(`${before} ${after}`) > 3));
-  const lastWords = label.split(" ").slice(-4).join(" ");
+    !labelled &&
+    (priced
+      ? countWords(before) > 3
+      : countWords(before) > 1 || (before && countWords(after) > 1));
   return {
     usual: words.USUAL.test(lastWords),
     current: words.CURRENT.test(lastWords),
@@ -92,7 +101,7 @@ export const judgeWords = ({ label, note, before, after }, { priced }) => {
       inProse ||
       SUM.test(label) ||
       SIDE_NOTE.test(note) ||
-      (words.ASIDE.test(lastWords) && !/\d/.test(lastWords)) ||
+      words.ASIDE.test(lastWords.replace(/^.*\d ?%/, "")) ||
       words.PER_MEASURE.test(note) ||
       words.MEASURE_LABEL.test(label) ||
       words.INSTALMENT.test(before) ||

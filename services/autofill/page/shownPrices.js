@@ -141,12 +141,10 @@ const findListed = (found, { elements }) => {
     .flat();
 };
 
-const scoreOf = ({ priced, current, hidden, figure }, distance, listed) =>
+const scoreOf = ({ priced, hidden, figure }, distance, listed) =>
   (priced ? 3 : 0) +
-  (current ? 1 : 0) +
   (figure.mark ? 2 : 0) -
   (hidden ? 3 : 0) -
-  (figure.before.length + figure.after.length > 20 ? 3 : 0) -
   (listed ? 4 : 0) -
   (distance < 0 ? 2.5 : 0) -
   Math.log2(1 + Math.abs(distance) / 12);

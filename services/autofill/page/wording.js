@@ -20,6 +20,9 @@ export const wordList = (list) => {
   );
 };
 
+export const PRICE = wordList(`
+  prices?, ~preis, prix, precio, preço, prezzo, ~prijs, ~pris, cena, hinta, hind, ár, preț, fiyat~, harga, giá, цена, ціна, 価格, 价格, 價, 가격`);
+
 /** Before a price that is not the one to pay, if a lower one stands beside it. */
 export const USUAL = wordList(`
   was, regular~, reg, rrp, msrp, mrp, m.r.p, list, original~, retail, compare~, value, valued, previous~, old, before, usual~, normal~,
@@ -59,7 +62,7 @@ export const PER_MEASURE = new RegExp(
 );
 /** Before one. */
 export const MEASURE_LABEL = new RegExp(
-  `(?:grundpreis|unit price|(?:^| )${PER} ?${UNIT}|^\\W*1 ?(?:kg|l) ?=)\\W*$`,
+  `(?:grundpreis|unit price|^\\D+ ${PER} ?${UNIT}|^${PER} ?${UNIT} ?:|^\\W*1 ?(?:kg|l) ?=)\\W*$`,
 );
 
 const TAX = `(?:vat|tax[a-z]*|gst|mwst|ust|mehrwertsteuer|tva|iva|btw|dph|moms|mva|alv|kdv|áfa|ндс|impuestos?|impostos?)`;

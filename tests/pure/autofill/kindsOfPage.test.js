@@ -57,6 +57,12 @@ test.each([
   block("<span>45€</span><sup>00</sup>"),
   `<p>Our price today is ${tag("$45.00")}</p>`,
   block("$45.00 – $60.00"),
+  block("UVP 60,00 € 45,00 €"),
+  block("<i>Save 25%</i> $45.00"),
+  `<div>${tag("90,00 €")}<i>el litro</i>${tag("45,00 €")}</div>`,
+  row("Prix au litre", "9,00 €") + block("45,00 €"),
+  `<div hidden>${block("$60.00")}</div>${block("$45.00")}`,
+  block("<i>2</i><br><b>$45.00</b>"),
   block("£45.00") + block("<i>approx.</i> <b>US $57.00</b>"),
 ])("fills the price to pay, and no other, from %s", (markup) => {
   expect(pricesOf(shown(markup))).toEqual([4500]);
@@ -66,6 +72,7 @@ test.each([
   "<p>Kostenloser Versand ab <b>30,00 €</b></p>",
   "<p>Livraison offerte dès <b>30 €</b> d'achat</p>",
   "<p>Ilmainen toimitus yli <b>30 €</b> tilauksiin</p>",
+  "<p>Ingyenes szállítás <b>30 €</b></p>",
   "<p><b>3,000円</b>以上で送料無料</p>",
   "<p><span>Spedizione gratuita da</span> <b>30 €</b></p>",
 ])("takes no price from %s", (markup) => {
@@ -157,6 +164,25 @@ test.each([
   ["a negative price", shown("", offer(-5)), [null]],
 ])("with %s, fills and offers what it should", (_, html, expected) => {
   expect(pricesOf(html)).toEqual(expected);
+});
+
+test("passes over a total above the heading, and a heading in a bar with no price", () => {
+  const bar = `${block("$82.00")}<h1>Desk lamp</h1>`;
+  const filler = "<p>Text</p>".repeat(8000);
+  expect(
+    pricesOf(page(bar + "<p>Text</p>".repeat(7) + block("$45.00"))),
+  ).toEqual([4500]);
+  expect(
+    pricesOf(shown(`${filler}<h1>Desk lamp</h1>${block("$45.00")}`)),
+  ).toEqual([4500]);
+});
+
+test("reads metadata that comes after megabytes of script, and no markup past the limit", () => {
+  const state = `<script>${"a".repeat(4e6)}</script>`;
+  expect(pricesOf(page(state + offer(45)))).toEqual([4500]);
+  expect(
+    pricesOf(page(" ".repeat(2e6) + meta({ "og:price:amount": "45" }))),
+  ).toEqual([null]);
 });
 
 test("keeps the linked variant's price when the page was drawn for another", () => {
