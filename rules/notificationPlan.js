@@ -47,18 +47,18 @@ const weekly = ({ settings, now }) => ({
 });
 
 /**
- * Every notification that should be pending: Monday's, then the soonest others that fit in `places`.
+ * Every notification that should be pending: the soonest that fit in `places` beside Monday's.
  * It takes the undecided `items` in order of `dueAt`, `readyCount`, `settings`, `now`, and the time
  * of the last catch-up (or 0) as `caughtUpAt`.
  */
 export const planNotifications = (facts) => {
   const { notifyDue, notifyWeekly, onboarded } = facts.settings;
-  return [
-    ...(notifyWeekly && onboarded ? [weekly(facts)] : []),
-    ...(notifyDue
-      ? sortBy([...reminders(facts), ...catchUps(facts)], "dueAt")
-      : []),
-  ].slice(0, facts.places);
+  const monday =
+    notifyWeekly && onboarded && facts.places > 0 ? [weekly(facts)] : [];
+  const others = notifyDue
+    ? sortBy([...reminders(facts), ...catchUps(facts)], "dueAt")
+    : [];
+  return [...others.slice(0, facts.places - monday.length), ...monday];
 };
 
 /** Whether a notification that was handed to the system is still true of the items that it names. */

@@ -95,7 +95,7 @@ export const syncNotifications = async ({ settings, counts }) => {
     now,
     readyCount: counts.ready,
     caughtUpAt: lastCatchUp(now),
-    places: places - late.length,
+    places: Math.max(0, places - late.length),
   });
 
   const wanted = keyBy([...late, ...plan], "id");

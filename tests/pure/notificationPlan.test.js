@@ -144,13 +144,8 @@ const planWith = (changes) =>
 
 test("catch-ups share the places with reminders, soonest first", () => {
   const ids = planWith({}).map(({ id }) => id);
-  expect(ids.slice(0, 4)).toEqual([
-    WEEKLY_ID,
-    "item-0",
-    "catch-up-2027-01-07",
-    "item-1",
-  ]);
-  expect(ids.slice(62)).toEqual(["catch-up-2027-02-06", "item-31"]);
+  expect(ids.slice(0, 3)).toEqual(["item-0", "catch-up-2027-01-07", "item-1"]);
+  expect(ids.slice(61)).toEqual(["catch-up-2027-02-06", "item-31", WEEKLY_ID]);
 });
 
 test("with cooldown notifications off there is no catch-up, and Monday's is silent in quiet hours", () => {

@@ -5,8 +5,6 @@ import { drain } from "./time";
 export const endProcess = async () => {
   await drain();
   await closeDatabase();
-  const now = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
+  jest.useFakeTimers({ now: Date.now() });
   globalThis.appModules.forEach((run) => run());
 };
