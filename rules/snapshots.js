@@ -1,7 +1,8 @@
-import { DAY_MS } from "../utils/dates";
+import moment from "moment";
 
 const keptDays = ({ kind }) => (kind === "daily" ? 7 : 30);
+const dayOf = (time) => moment(time).startOf("day");
 
-/** Whether a snapshot or a damaged file has had its time. A clock set far back ends it too. */
+/** Whether a snapshot or a damaged file has had its days. A clock set far back ends them too. */
 export const hasExpired = (copy, now) =>
-  Math.abs(now - copy.at) >= keptDays(copy) * DAY_MS;
+  Math.abs(dayOf(now).diff(dayOf(copy.at), "days")) >= keptDays(copy);

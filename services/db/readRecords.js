@@ -1,10 +1,9 @@
 import pick from "lodash/pick";
-import {
-  RECORDS_PER_STEP,
-  SETTINGS_READERS,
-  TABLE_READERS,
-} from "../../rules/export/records";
+import { SETTINGS_READERS, TABLE_READERS } from "../../rules/export/records";
 import { all, one } from "./rows";
+
+// Few enough that a tap which waits behind one read does not feel it.
+const ROWS_PER_READ = 100;
 
 const COUNT = `SELECT ${Object.keys(TABLE_READERS)
   .map((table) => `(SELECT count(*) FROM ${table} NOT INDEXED)`)
@@ -22,7 +21,7 @@ export const readRecords = async (step, onProgress) => {
   for (const [table, readers] of Object.entries(TABLE_READERS)) {
     const fields = Object.keys(readers);
     const sql = `SELECT rowid AS position, * FROM ${table}
-      WHERE rowid > ? ORDER BY rowid LIMIT ${RECORDS_PER_STEP}`;
+      WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ}`;
     data[table] = [];
     let page = [];
     do {
@@ -36,7 +35,7 @@ export const readRecords = async (step, onProgress) => {
       // Rows out of order could otherwise be read for ever.
       if ((done += page.length) > total) throw new Error("Too many rows");
       onProgress?.(done / total);
-    } while (page.length === RECORDS_PER_STEP);
+    } while (page.length === ROWS_PER_READ);
   }
   const settings = await step((db) => one(db, "SELECT * FROM settings"));
   return { ...data, settings: pick(settings, Object.keys(SETTINGS_READERS)) };

@@ -11,6 +11,7 @@ import clock from "../device/clock";
 import { openFolder } from "../device/folder";
 import OpenError from "./OpenError";
 import { readRecords } from "./readRecords";
+import { one } from "./rows";
 
 export const snapshotFolder = openFolder("snapshots");
 
@@ -98,7 +99,13 @@ export const saveSnapshot = changing(async (kind, { data, text }) => {
 /** `step(task)` runs each piece of the work on the database. */
 export const takeSnapshot = async (kind, step, onProgress) => {
   const records = await readChecked(step, onProgress);
-  if (!records.isBlank) await step(() => saveSnapshot(kind, records));
+  if (records.isBlank) return;
+  await step(async (db) => {
+    // Damage can hide rows without an error, and a copy without them must not become the newest.
+    const { count } = await one(db, "SELECT total(count) AS count FROM totals");
+    if (count !== records.data.items.length) throw new OpenError("damaged");
+    await saveSnapshot(kind, records);
+  });
 };
 
 /** A snapshot's records, checked and ready to restore. */
@@ -115,7 +122,7 @@ export const pruneSnapshots = changing(async () => {
   }
   for (const name of await snapshotFolder.names()) {
     const [, at] = name.match(/^damaged-(\d+)/) ?? [];
-    const isOver = at ? hasExpired({ at }, now) : !kept.has(name);
+    const isOver = at ? hasExpired({ at: Number(at) }, now) : !kept.has(name);
     if (isOver) await snapshotFolder.remove(name);
   }
 });

@@ -16,6 +16,8 @@ const discard = (entry) => {
   }
 };
 
+const offers = () => new Directory(Paths.cache, "exports");
+
 const withHandle = async (file, mode, work) => {
   const handle = file.open(mode);
   try {
@@ -30,7 +32,7 @@ const withHandle = async (file, mode, work) => {
  * since the receiving app may read it later.
  */
 export const offerFile = async (name, fill) => {
-  const folder = new Directory(Paths.cache, "exports");
+  const folder = offers();
   discard(folder);
   folder.create({ idempotent: true });
   const file = new File(folder, name);
@@ -44,6 +46,15 @@ export const offerFile = async (name, fill) => {
     throw error;
   }
   await shareAsync(file.uri, TYPES[file.extension]);
+};
+
+/** The last file offered holds items that may since have been deleted. */
+export const discardOffersBefore = (day) => {
+  if (offers().exists)
+    offers()
+      .list()
+      .filter(({ name }) => !name.includes(day))
+      .forEach(discard);
 };
 
 /** The file that the user picks, as `{ size, slice(start, length), close }`, or null if they cancel. */

@@ -17,6 +17,9 @@ export const offerFile = async (name, fill) => {
   }).click();
 };
 
+/** A download lasts only as long as the page. */
+export const discardOffersBefore = () => {};
+
 export const pickFile = async () => {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return null;

@@ -85,6 +85,16 @@ test("an export holds every record and no entitlement, and Settings says so", as
   });
 });
 
+test("an export stays in the cache for the app that receives it, until the next day", async () => {
+  await seed({});
+  await launch("/Settings");
+  await tap("Export data");
+  expect(contentsOf(Paths.cache.path)).toHaveLength(1);
+  await comeBackAfter(DAY);
+  await wait(2000);
+  expect(contentsOf(Paths.cache.path)).toEqual([]);
+});
+
 test("a restore says what the file holds, and changes nothing until it is confirmed", async () => {
   await seed({ id: "tent", title: "Tent" });
   await launch("/Settings");
@@ -250,9 +260,9 @@ test("Delete all needs the word, leaves no item text anywhere, keeps Pro and end
   });
   await launch("/Settings");
   await choose("Dark");
-  await tap("Export data");
   await wait(6 * DAY);
   await wait(2000);
+  await tap("Export data");
   Notifier.fireDue();
 
   const traces = async () => ({

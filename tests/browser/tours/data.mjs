@@ -1,10 +1,14 @@
 import { plainExport } from "../../support/exportFile.js";
+import { makeHistory } from "../../support/seed.js";
 import { passADay, pickExport, zeroPage } from "../support/files.mjs";
-import { NOW, SHOPPER } from "../support/tour.mjs";
+import { NOW } from "../support/tour.mjs";
 
 export default async (app, stop) => {
-  await app.seed(SHOPPER);
+  // Nothing happened last week, so its card leaves room for the backup's.
+  await app.seed([{}, ...makeHistory(30, NOW - 30 * 86_400_000)]);
   await passADay(app, NOW);
+  await app.button("Back up everything").waitFor();
+  await stop("data-card");
   await app.visit("/Settings");
   await app.text(/not in its cloud backup/).scrollIntoViewIfNeeded();
   await stop("data-settings");
