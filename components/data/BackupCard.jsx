@@ -23,10 +23,16 @@ const Offer = () => {
         <Inline style={styles.actions}>
           <Button
             kind="text"
+            style={styles.action}
             label={t("common.notNow")}
             onPress={() => setFlags({ backupAskedAt: clock.now() })}
           />
-          <Button kind="text" label={t("data.backup.label")} onPress={start} />
+          <Button
+            kind="text"
+            style={styles.action}
+            label={t("data.backup.label")}
+            onPress={start}
+          />
         </Inline>
       ) : (
         <WorkProgress label={t("data.backup.working")} share={share} />
@@ -50,7 +56,8 @@ const BackupCard = () => {
 
 const styles = StyleSheet.create({
   withActions: { gap: 0, paddingBottom: 0 },
-  actions: { justifyContent: "flex-end", columnGap: 0, rowGap: 0 },
+  actions: { justifyContent: "flex-end", columnGap: 24, rowGap: 0 },
+  action: { paddingHorizontal: 0 },
 });
 
 export default BackupCard;

@@ -13,7 +13,8 @@ const useProgress = () => {
     isRunning.current = true;
     setShare(0);
     try {
-      await task(setShare);
+      // In whole percents, so that a thousand photos are not a thousand renders.
+      await task((done) => setShare(Math.ceil(done * 100) / 100));
     } finally {
       isRunning.current = false;
       setShare(null);

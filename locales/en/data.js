@@ -14,7 +14,7 @@ export default {
     working: "Backing up",
     failed:
       "Couldn't back up. Your data is unchanged. Check that the device has free space, then try again.",
-    card: "Your decisions are on this device only. Keep a copy somewhere else, in case you lose it.",
+    card: "Your decisions are on this device only. Keep a copy somewhere else.",
   },
   export: {
     label: "Export data",
