@@ -1,15 +1,17 @@
 import { StyleSheet } from "react-native";
 import { isQuiet } from "../../rules/weekly";
 import { t } from "../../utils/i18n";
+import PatternCard from "../patterns/PatternCard";
 import Columns from "../ui/Columns";
 import Later from "../ui/Later";
 import Text from "../ui/Text";
 import EventTiles from "./EventTiles";
 import StoryCard from "./StoryCard";
-import WeekRest from "./WeekRest";
+import WeekDays from "./WeekDays";
+import WeekFacts from "./WeekFacts";
 
 /** A week's cards. Each shows only when it has something true to say. */
-const Summary = ({ summary }) => (
+const Summary = ({ summary, rest }) => (
   <Columns>
     <>
       <StoryCard summary={summary} />
@@ -20,9 +22,18 @@ const Summary = ({ summary }) => (
         </Text>
       )}
     </>
-    <Later>
-      <WeekRest summary={summary} />
-    </Later>
+    <>
+      {/* Another week's figures never stand under these dates. */}
+      {rest?.week === summary.week && (
+        <>
+          {rest.pattern && <PatternCard pattern={rest.pattern} />}
+          <WeekFacts {...rest} />
+          <Later>
+            <WeekDays summary={summary} {...rest} />
+          </Later>
+        </>
+      )}
+    </>
   </Columns>
 );
 

@@ -33,7 +33,7 @@ const Side = ({ summary: { week, totals, photos }, list, other, style }) => {
         <Touchable
           label={t(`weekly.morePhotos.${list}`, more)}
           onPress={() => openItems({ week, list })}
-          style={[styles.place, { backgroundColor: colors.page }]}
+          style={[styles.place, { backgroundColor: colors.card }]}
         >
           <Text variant="small" weight="semibold" center>
             {t("weekly.more", more)}

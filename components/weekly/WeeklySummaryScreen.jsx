@@ -2,7 +2,7 @@ import { router, Stack, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { lastWeekOf, neighboursOf, weekFromLink } from "../../rules/weekly";
 import { setFlags } from "../../services/device/flags";
-import { readWeek } from "../../services/queries/weekly";
+import { readWeek, readWeekRest } from "../../services/queries/weekly";
 import { t } from "../../utils/i18n";
 import Screen from "../shell/Screen";
 import SummarySkeleton from "../skeleton/SummarySkeleton";
@@ -20,9 +20,12 @@ const WeeklySummaryScreen = () => {
   const scrollRef = useRef(null);
   const today = useOverview("today");
   const firstDay = useOverview("firstDay");
+  const pro = useOverview("pro");
   const { currency } = useOverview("settings");
   const week = weekFromLink(useLocalSearchParams().week, today);
   const summary = useQuery(readWeek, { week, today, firstDay, currency });
+  // Read second, so that the top is painted without waiting for it.
+  const rest = useQuery(readWeekRest, { week, today, currency, pro });
 
   // A week that ends while its summary is left open has not been seen whole.
   const noteOpened = useEffectEvent((opened) => {
@@ -49,7 +52,11 @@ const WeeklySummaryScreen = () => {
       {/* The dates follow the figures, so they never label another week's. */}
       <WeekPicker week={summary?.week ?? week} {...moves} />
       <WeekSwipe {...moves}>
-        {summary ? <Summary summary={summary} /> : <SummarySkeleton />}
+        {summary ? (
+          <Summary summary={summary} rest={rest} />
+        ) : (
+          <SummarySkeleton />
+        )}
       </WeekSwipe>
     </Screen>
   );

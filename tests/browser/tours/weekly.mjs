@@ -47,6 +47,7 @@ export default async (app, stop) => {
   await app.visit("/");
   await stop("stash-last-week");
   await app.button("Last week's summary").click();
+  await app.button("See them").waitFor();
   await scrollThrough("summary");
   await app.button("See them").click();
   await stop("summary-pattern-items");
