@@ -2,8 +2,9 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { readPrice } from "../../rules/forms/price";
 import { readWait, suggestWait } from "../../rules/forms/wait";
+import { strongestFor } from "../../rules/patterns";
 import { deviceLocale } from "../../services/device/locale";
-import { readStrongestPattern } from "../../services/queries/patterns";
+import { readWarnings } from "../../services/queries/patterns";
 import { waitLength } from "../../services/wording/format";
 import { localMinute } from "../../utils/dates";
 import { t } from "../../utils/i18n";
@@ -22,13 +23,11 @@ const WaitHint = ({ editor: { form, item } }) => {
   const { values } = form;
   const now = useNow();
   const price = readPrice(values, deviceLocale());
-  const pattern = useQuery(readStrongestPattern, {
-    item: {
-      ...price,
-      categoryId: values.categoryId,
-      sourceUrl: toWebLink(values.link),
-      stashedMinute: item.stashedMinute ?? localMinute(now),
-    },
+  const pattern = strongestFor(useQuery(readWarnings) ?? [], {
+    ...price,
+    categoryId: values.categoryId,
+    sourceUrl: toWebLink(values.link),
+    stashedMinute: item.stashedMinute ?? localMinute(now),
   });
   const minutes = suggestWait(
     { ...price, cooldownMinutes: readWait(values) },
