@@ -14,6 +14,7 @@ import useNow from "../store/useNow";
 import useQuery from "../store/useQuery";
 import { GAP, RADIUS } from "../Theme";
 import Icon from "../ui/Icon";
+import { asCaption } from "../ui/platform";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -36,20 +37,20 @@ const WaitHint = ({ editor: { form, item } }) => {
   if (!minutes || item.state === "ready") return null;
 
   const reason = pattern ? patternFact(pattern).text : t("form.biggerBuys");
-  const wait = waitLength(minutes);
+  const label = t("form.takeWait", { wait: waitLength(minutes) });
   return (
     <Touchable
-      label={t("form.takeWait", { wait })}
-      hint={reason}
+      label={label}
+      caption={reason}
       onPress={() => form.setFieldValue("wait", minutes)}
       style={[styles.hint, { backgroundColor: colors.greenTint }]}
     >
       <Icon name="bulb-outline" size={20} tone="green" />
-      <Text variant="small" style={styles.reason}>
+      <Text variant="small" style={styles.reason} {...asCaption}>
         {reason}
       </Text>
       <Text variant="small" weight="semibold" tone="green">
-        {wait}
+        {label}
       </Text>
     </Touchable>
   );

@@ -26,7 +26,7 @@ export default {
   briefDays: "%{count}",
   briefCustom: "…",
   biggerBuys: "Bigger buys often suit a longer wait",
-  takeWait: "Wait %{wait} instead",
+  takeWait: "Wait %{wait}",
   due: {
     today: "Ready today at %{time}.",
     later: "Ready on %{day} at %{time}.",

@@ -68,10 +68,7 @@ test("on a small phone, Add shows the due time and the suggestion without scroll
   await app.seed([]);
   await app.visit("/screens/ItemForm");
   await app.field("Price").fill("349");
-  for (const shown of [
-    app.button("Wait 14 days instead"),
-    app.text(/^Ready on/),
-  ]) {
+  for (const shown of [app.button("Wait 14 days"), app.text(/^Ready on/)]) {
     const { y, height } = await shown.boundingBox();
     assert.ok(y > 0 && y + height < 667);
   }

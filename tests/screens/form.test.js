@@ -39,7 +39,7 @@ test("stashes every field, with the due time shown first and a reminder set", as
   await choose("EUR");
   expect(screen.getByLabelText("Price")).toHaveDisplayValue("1.299,5");
   await choose("Home");
-  expect(control("Wait 14 days instead")).toHaveTextContent(/Bigger buys/);
+  expect(control("Wait 14 days")).toHaveTextContent(/Bigger buys/);
   expect(control("3 days", "radio")).toBeChecked();
   await choose("Custom");
   await type("Number of days", "20");

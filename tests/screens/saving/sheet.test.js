@@ -65,7 +65,7 @@ describe("with room", () => {
     await tap(/^Desk lamp/);
     expect(openFields()).toEqual(["Name", "Price"]);
     await type("Price", "349");
-    await tap("Wait 14 days instead");
+    await tap("Wait 14 days");
     await tap("Category: Other");
     await choose("Home");
     await tap("More details");

@@ -198,7 +198,7 @@ describe("beside Save", () => {
     expect(besideSave()).toMatch(
       /Bigger buys.*Ready on Saturday at 12:00.PM\./s,
     );
-    await tap("Wait 14 days instead");
+    await tap("Wait 14 days");
     expect(besideSave()).toMatch(/Ready on Jan 20/);
     seeNo(/Bigger buys/);
   });
@@ -222,7 +222,7 @@ describe("beside Save", () => {
     await seed(...Array(5).fill(buy));
     await launch("/screens/ItemForm");
     await choose("Clothing");
-    expect(control("Wait 14 days instead")).toHaveTextContent(
+    expect(control("Wait 14 days")).toHaveTextContent(
       /You regretted .* Clothing/,
     );
     expect(control("3 days", "radio")).toBeChecked();
