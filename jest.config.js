@@ -43,6 +43,7 @@ const phone = (platform, files) => ({
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: "100%",
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     {
       ...shared,

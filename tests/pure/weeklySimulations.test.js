@@ -40,7 +40,7 @@ const comparisons = (answers) =>
 
 const shareOfUsers = (isShown) => range(USERS).filter(isShown).length / USERS;
 
-test.each([0.15, 0.35, 0.5])(
+test.each(process.env.FULL_TESTS ? [0.15, 0.35, 0.5] : [0.5])(
   "with no pattern and a regret rate of %p, at most 15%% ever see a comparison by 60 answers",
   (rate) => {
     const random = createRandom(17);

@@ -17,9 +17,6 @@ import { lookAtWidget } from "../support/widget";
 const LAMP = { id: "lamp", title: "Desk lamp", days: 1 };
 const PICTURE = { file: "file:///AppGroup/Library/Caches/IMG_0042.jpg" };
 
-const seeName = (name) =>
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue(name);
-
 describe.each([
   ["its icon", launchByIcon],
   ["a share", () => shareToClosedApp("An old bike")],
@@ -34,7 +31,7 @@ describe.each([
   test("a share opens its sheet", async () => {
     await useAndKill();
     await shareToClosedApp("Tin mug");
-    seeName("Tin mug");
+    see("Tin mug");
   });
 
   test("its card opens Stash", async () => {
@@ -75,7 +72,7 @@ describe("once onboarded", () => {
 
   test("a picture that comes with a share is not its name", async () => {
     await shareToClosedApp(PICTURE, "Tin mug");
-    seeName("Tin mug");
+    see("Tin mug");
     expect(incoming.payloads).toEqual([]);
   });
 
@@ -89,7 +86,7 @@ describe("once onboarded", () => {
     test("a share that failed to open the app is there at the next launch", async () => {
       deliver({ parts: ["Tin mug"] });
       await launchByIcon();
-      seeName("Tin mug");
+      see("Tin mug");
     });
 
     test("a new scene in the same process doesn't open the last link again", async () => {

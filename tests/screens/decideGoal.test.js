@@ -109,7 +109,7 @@ test.each([
     ["", /above zero/],
     ["0", /above zero/],
     ["-5", /negative/],
-    ["lots", /like 45\.50/],
+    ["lots", /such as 45\.50/],
   ]) {
     await type(field, text);
     await tap("Save");

@@ -80,6 +80,6 @@ test("whatever the links, edits and deletions, the running figures equal a rebui
         expect(running).toEqual(figures());
       },
     ),
-    { seed: 16, numRuns: 60 },
+    { seed: 16, numRuns: process.env.FULL_TESTS ? 60 : 15 },
   );
 });

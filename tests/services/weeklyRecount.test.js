@@ -89,7 +89,7 @@ const forEveryHistory = (check, lean = (item) => item) =>
         expect(rowsOf("dayTotals")).toEqual([]);
       },
     ),
-    { seed: 5, numRuns: 25 },
+    { seed: 5, numRuns: process.env.FULL_TESTS ? 25 : 5 },
   );
 
 const matching = (items, event, from, to) =>

@@ -19,3 +19,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 require("react-native").ActionSheetIOS.dismissActionSheet = jest.fn();
+// The preset's window is 750 points wide, with text at 200%.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require("react-native").Dimensions.set({ window: phone, screen: phone });
