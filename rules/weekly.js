@@ -48,7 +48,7 @@ export const totalsByEvent = (rows, currency) =>
 export const isQuiet = (totals) =>
   EVENTS.every((event) => totals[event].count === 0);
 
-export const hasAmount = ({ minor, others }) => minor > 0 || others.length > 0;
+const hasAmount = ({ minor, others }) => minor > 0 || others.length > 0;
 
 /** How many of a total's items add to its amount: "all", "some" or "none". */
 export const pricedShare = (total) => {

@@ -1,12 +1,13 @@
 import { MAX_FACTS } from "../../rules/decisionFacts";
 import {
+  briefMoney,
   categoryName,
   formatDay,
   priceLabel,
   shortDay,
 } from "../../services/wording/format";
 import { tParts } from "../../utils/i18n";
-import { briefMoney, workParts } from "../kept/wording";
+import { workParts } from "../kept/wording";
 import { openItems } from "../patterns/links";
 import patternFact from "../patterns/patternFact";
 import { openScreen } from "../shell/routes";

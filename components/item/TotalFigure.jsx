@@ -12,7 +12,6 @@ const OTHERS_SHOWN = 3;
 const TotalFigure = ({
   total,
   shownMinor = total.minor,
-  center,
   tone = "green",
   testID,
 }) => {
@@ -20,13 +19,7 @@ const TotalFigure = ({
   const count = total.others.length - OTHERS_SHOWN;
   const others = isWhole ? total.others : total.others.slice(0, OTHERS_SHOWN);
   return (
-    <Inline
-      testID={testID}
-      style={{
-        alignItems: "baseline",
-        justifyContent: center ? "center" : "flex-start",
-      }}
-    >
+    <Inline testID={testID} style={{ alignItems: "baseline" }}>
       <Figure tone={tone} fitTo={money(total.minor, total.currency)}>
         {money(shownMinor, total.currency)}
       </Figure>

@@ -4,7 +4,7 @@ import {
   timeOfDay,
   weekdayName,
 } from "../../services/wording/format";
-import { DAY_MS, localDay } from "../../utils/dates";
+import { DAY_MS, localDay, localMinute } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 
 const WEEK_DAYS = 7;
@@ -12,13 +12,10 @@ const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** A message that names the end of an item's wait, as nearly as people would: by hour, weekday or date. */
 export const untilDue = (scope, { dueAt }, today) => {
-  const due = new Date(dueAt);
-  const day = localDay(due);
+  const day = localDay(dueAt);
   const days = daysBetween(today, day);
-  if (days <= 0) {
-    const when = timeOfDay(due.getHours() * 60 + due.getMinutes());
-    return t(`${scope}.today`, { when });
-  }
+  if (days <= 0)
+    return t(`${scope}.today`, { when: timeOfDay(localMinute(dueAt)) });
   if (days === 1) return t(`${scope}.tomorrow`);
   return days < WEEK_DAYS
     ? t(`${scope}.weekday`, { when: weekdayName(day) })

@@ -21,7 +21,7 @@ const CountingFigure = ({ total, gainMinor, testID }) => (
  * Money kept, the part of it that was bought later, and the goal. `detail` replaces the line under
  * the figure. With `gain`, a skip's `{ keptMinor, goalMinor }`, both move up by it.
  */
-const MoneyKept = ({ testID = "money-kept", detail, gain, children }) => {
+const MoneyKept = ({ testID = "money-kept", detail, gain }) => {
   const kept = useOverview("kept");
   const goal = useOverview("goal");
   const line =
@@ -47,7 +47,6 @@ const MoneyKept = ({ testID = "money-kept", detail, gain, children }) => {
         </Text>
       )}
       <BoughtLaterLine />
-      {children}
       {goal && <GoalProgress goal={goal} gainMinor={gain?.goalMinor} />}
     </Card>
   );

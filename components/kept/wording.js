@@ -1,11 +1,6 @@
 import { workTime } from "../../rules/goal";
-import { money } from "../../services/wording/format";
+import { briefMoney } from "../../services/wording/format";
 import { t, tParts } from "../../utils/i18n";
-import { minorPerMajor } from "../../utils/money";
-
-/** "$84" or "$84.50": exact, without spare zeros. */
-export const briefMoney = (minor, currency) =>
-  money(minor, currency, { whole: minor % minorPerMajor(currency) === 0 });
 
 /** "About 16 hours of your work" as `tParts`, or null. */
 export const workParts = (item, settings) => {

@@ -1,5 +1,7 @@
+import { WEEKLY_HOUR } from "../../rules/reminders";
 import { changeSettings } from "../../services/commands/settings";
 import { openExactAlarmSetting } from "../../services/notifier/exactAlarms";
+import { timeOfDay } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import NotificationBanner from "./NotificationBanner";
 import { attempt } from "../store/notices";
@@ -24,7 +26,9 @@ const NotificationSection = () => {
             key={key}
             icon={icon}
             label={t(`notifications.settings.${key}`)}
-            detail={t(`notifications.settings.${key}Hint`)}
+            detail={t(`notifications.settings.${key}Hint`, {
+              time: timeOfDay(WEEKLY_HOUR * 60),
+            })}
             isOn={settings[key]}
             onChange={(isOn) => attempt(changeSettings({ [key]: isOn }))}
           />

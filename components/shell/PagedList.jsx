@@ -23,18 +23,10 @@ const Cell = ({ index, onLayout, ...props }) => {
   );
 };
 
-/** A list of cards from `usePagedQuery`, for a `fixed` screen. Rows need an `id`. `wide` makes room for `Columns`. */
-const PagedList = ({
-  rows,
-  loadMore,
-  header,
-  empty,
-  footer,
-  wide,
-  ...props
-}) => {
+/** A list of cards from `usePagedQuery`, for a `fixed` screen. Rows need an `id`. */
+const PagedList = ({ rows, loadMore, header, empty, footer, ...props }) => {
   // The list spans a wide window, so that it scrolls from the margins too.
-  const paddingHorizontal = useColumnMargin(wide);
+  const paddingHorizontal = useColumnMargin();
   const count = useRef(0);
   useLayoutEffect(() => {
     count.current = rows?.length ?? 0;

@@ -5,7 +5,7 @@ import { asCaption } from "./platform";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** Underlined tabs. Each is `{ value, label, badge, dot, hint }`. */
+/** Underlined tabs. Each is `{ value, label, badge, hint }`. */
 const Tabs = ({ tabs, value, onChange }) => {
   const { colors } = useTheme();
   return (
@@ -50,9 +50,6 @@ const Tabs = ({ tabs, value, onChange }) => {
                 </Text>
               </View>
             )}
-            {tab.dot && !tab.badge && (
-              <View style={[styles.dot, { backgroundColor: colors.green }]} />
-            )}
           </Touchable>
         );
       })}
@@ -70,7 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderBottomWidth: 3,
   },
-  dot: { width: 8, height: 8, borderRadius: 4 },
   badge: { borderRadius: 10, paddingHorizontal: 6, paddingVertical: 1 },
 });
 

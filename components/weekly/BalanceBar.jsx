@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { briefMoney } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
 import Choices from "../ui/Choices";
 import Text from "../ui/Text";
-import { briefMoney } from "./story";
 
 const HEIGHT = 12;
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { monthName } from "../../services/wording/format";
+import { briefMoney, monthName } from "../../services/wording/format";
 import { mondayOf } from "../../utils/dates";
 import { tParts } from "../../utils/i18n";
 import FactList from "../kept/FactList";
@@ -7,7 +7,7 @@ import { openItems } from "../patterns/links";
 import { openScreen } from "../shell/routes";
 import useOverview from "../store/useOverview";
 import Card from "../ui/Card";
-import { briefAmounts, briefMoney } from "./story";
+import { briefAmounts } from "./story";
 
 const goalFact = (goal) => ({
   icon: "flag-outline",

@@ -1,13 +1,8 @@
 import { isQuiet, pricedShare } from "../../rules/weekly";
-import { money } from "../../services/wording/format";
+import { briefMoney } from "../../services/wording/format";
 import { joinSentences, t, tParts } from "../../utils/i18n";
-import { minorPerMajor } from "../../utils/money";
 
 const LEADS = ["skipped", "bought", "stashed"];
-
-/** "$471" or "$68.50". Nothing is rounded. */
-export const briefMoney = (minor, currency) =>
-  money(minor, currency, { whole: minor % minorPerMajor(currency) === 0 });
 
 /** "$45 + €12". In a sentence, a leading currency that is at zero is left out. */
 export const briefAmounts = (total) =>

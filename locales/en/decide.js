@@ -68,8 +68,5 @@ export default {
     waiting: "%{count} waiting longer",
   },
 
-  toast: { skipped: "Skipped %{name}", bought: "Bought %{name}" },
-  undo: "Undo",
-  undoOffer: "Undo is available for 10 seconds.",
   undoEnded: "That decision can no longer be undone.",
 };

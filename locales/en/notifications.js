@@ -46,7 +46,7 @@ export default {
     notifyDue: "Cooldown ends",
     notifyDueHint: "When an item is ready to decide",
     notifyWeekly: "Weekly summary",
-    notifyWeeklyHint: "On Mondays at 09:00",
+    notifyWeeklyHint: "On Mondays at %{time}",
     exact: "On-time reminders",
     exactHint:
       "Allow Cooldown under Alarms & reminders, or Android may deliver them late.",

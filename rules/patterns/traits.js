@@ -19,7 +19,7 @@ const wasStashedIn = (item, start) =>
   Number.isInteger(item.stashedMinute) ? isInSpan(hourOf(item), start) : null;
 
 const HOST = /^https?:\/\/(?:[^/]*@)?(?:www\.|m\.)?([^/:?#]+)/;
-export const shopOf = ({ sourceUrl }) => sourceUrl?.match(HOST)?.[1];
+const shopOf = ({ sourceUrl }) => sourceUrl?.match(HOST)?.[1];
 
 /** A price band in one currency, as "USD-low". */
 export const bandGroup = (currency, band) => `${currency}-${band}`;

@@ -7,7 +7,7 @@ import { all, one } from "../db/rows";
 import { readFates } from "./goal";
 import { readUndos } from "./undos";
 
-export const readSettings = (db) =>
+const readSettings = (db) =>
   one(db, `SELECT ${Object.keys(SETTINGS_FIELDS)} FROM settings`);
 
 export const readCategories = (db) =>

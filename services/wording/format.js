@@ -4,12 +4,16 @@ import { categoryKey } from "../../rules/categories";
 import { coarseSpan } from "../../rules/item";
 import { localDay, MINUTE_MS } from "../../utils/dates";
 import { i18n, t } from "../../utils/i18n";
-import { formatMoney } from "../../utils/money";
+import { formatMoney, minorPerMajor } from "../../utils/money";
 import clock from "../device/clock";
 import { deviceLocale } from "../device/locale";
 
 export const money = (minor, currency, options) =>
   formatMoney(minor, currency, deviceLocale(), options);
+
+/** "$84" or "$84.50": exact, without spare zeros. */
+export const briefMoney = (minor, currency) =>
+  money(minor, currency, { whole: minor % minorPerMajor(currency) === 0 });
 
 export const priceLabel = ({ priceMinor, currency }) =>
   priceMinor === null ? t("common.noPrice") : money(priceMinor, currency);

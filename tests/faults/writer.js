@@ -1,6 +1,7 @@
 // Usage: node writer <folder> <first step>. Runs the app's commands until killed, and prints each that resolves.
 import { writeSync } from "node:fs";
 import clock from "../../services/device/clock";
+import * as answers from "../../services/commands/answers";
 import * as decisions from "../../services/commands/decisions";
 import * as items from "../../services/commands/items";
 import { read } from "../../services/db/connection";
@@ -8,7 +9,7 @@ import { one } from "../../services/db/rows";
 import { disk } from "../support/doubles/fileSystem";
 import { stepAt } from "./steps";
 
-const COMMANDS = { ...items, ...decisions };
+const COMMANDS = { ...answers, ...items, ...decisions };
 
 const write = async (firstStep) => {
   // A tiny cache spills pages into the file before the commit, so a kill leaves it half written.
