@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { readDecision } from "../../services/queries/decide";
 import { t } from "../../utils/i18n";
 import ItemGone from "../item/ItemGone";
+import { useTappedItem } from "../item/openItem";
 import useItemId from "../item/useItemId";
 import Screen from "../shell/Screen";
 import CardSkeleton from "../skeleton/CardSkeleton";
@@ -30,7 +31,12 @@ const DecideScreen = () => {
   const { waited } = useLocalSearchParams();
   const { ready } = useOverview("counts");
   const [earlier, setEarlier] = useState({});
-  const decision = useQuery(readDecision, { id, earlier });
+  const tapped = useTappedItem(id);
+  const decision = useQuery(
+    readDecision,
+    { id, earlier },
+    tapped && { item: tapped, handled: [] },
+  );
   const item = decision?.item;
 
   // Until the next item has loaded, the one on screen keeps its result.

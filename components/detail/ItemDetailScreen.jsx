@@ -8,6 +8,7 @@ import Reflection from "../item/Reflection";
 import RegretChoices from "../item/RegretChoices";
 import { statusOf } from "../item/status";
 import UnseenPrice from "../item/UnseenPrice";
+import { useTappedItem } from "../item/openItem";
 import useItemId from "../item/useItemId";
 import SkipActions from "../kept/SkipActions";
 import { goBack, goHome, openScreen } from "../shell/routes";
@@ -26,7 +27,7 @@ import TimeLeft from "./TimeLeft";
 const ItemDetailScreen = () => {
   const id = useItemId();
   const isFromDecide = useLocalSearchParams().from === "Decide";
-  const item = useQuery(readItem, { id });
+  const item = useQuery(readItem, { id }, useTappedItem(id));
   if (!item) return <ItemGone item={item} title={t("item.title")} />;
 
   const isWaiting = item.state === "waiting";

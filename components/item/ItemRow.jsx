@@ -4,10 +4,10 @@ import { waitProgress } from "../../rules/item";
 import { strongestDoubt } from "../../rules/worthIt";
 import { joinList, priceLabel } from "../../services/wording/format";
 import { t } from "../../utils/i18n";
-import { openScreen } from "../shell/routes";
 import Bar from "../ui/Bar";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
+import { openItem } from "./openItem";
 import PhotoCard from "./PhotoCard";
 import Price from "./Price";
 import ScoreChip, { scoreLabel } from "./ScoreChip";
@@ -35,7 +35,7 @@ const ItemRow = ({ item, now, screen = "ItemDetail", onLongPress }) => {
         scoreLabel(item.worthItScore),
         doubtLabel,
       ])}
-      onPress={() => openScreen(screen, { id: item.id })}
+      onPress={() => openItem(screen, item)}
       onLongPress={onLongPress && (() => onLongPress(item))}
     >
       <Text weight="semibold" numberOfLines={2}>

@@ -9,7 +9,7 @@ import { mondayOf } from "../../utils/dates";
 import { t } from "../../utils/i18n";
 import MoneyKept from "../kept/MoneyKept";
 import Screen from "../shell/Screen";
-import SummarySkeleton from "../skeleton/SummarySkeleton";
+import CardSkeleton from "../skeleton/CardSkeleton";
 import useOverview from "../store/useOverview";
 import useQuery from "../store/useQuery";
 import Card from "../ui/Card";
@@ -35,21 +35,19 @@ const TooEarly = () => (
   </Card>
 );
 
+const Patterns = ({ patterns, rates }) =>
+  patterns.length > 0 ? (
+    <PatternList patterns={patterns} />
+  ) : (
+    rates.byCategory.length + rates.byBand.length === 0 && <TooEarly />
+  );
+
 const ProgressScreen = () => {
   const today = useOverview("today");
   const isInUse = useOverview("firstDay") !== null;
+  const keptThisMonth = useOverview("keptThisMonth");
   const { currency } = useOverview("settings");
-  const progress = useQuery(readProgress, { today, currency });
-  if (!progress) {
-    return (
-      <Screen tab wide title={t("progress.title")}>
-        <SummarySkeleton plain />
-      </Screen>
-    );
-  }
-
-  const { keptThisMonth, patterns, rates } = progress;
-  const hasRates = rates.byCategory.length + rates.byBand.length > 0;
+  const progress = useQuery(readProgress, { currency });
   return (
     <Screen tab wide title={t("progress.title")}>
       <Columns>
@@ -70,13 +68,16 @@ const ProgressScreen = () => {
               />
             </Card>
           )}
-          {patterns.length > 0 && <PatternList patterns={patterns} />}
-          {patterns.length === 0 && !hasRates && <TooEarly />}
+          {progress ? <Patterns {...progress} /> : <CardSkeleton />}
         </>
-        <Later>
-          <RegretRates {...rates} />
-          {isInUse && <WeekList />}
-        </Later>
+        <>
+          {progress && (
+            <Later>
+              <RegretRates {...progress.rates} />
+              {isInUse && <WeekList />}
+            </Later>
+          )}
+        </>
       </Columns>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import clock from "../../services/device/clock";
 import { clearNotice, NOTICE_MS, useNotices } from "../store/notices";
 import { COLUMN, GUTTER } from "../Theme";
+import Later from "../ui/Later";
 import Toast from "../ui/Toast";
 import useArrival from "../ui/useArrival";
 import UndoToast from "./UndoToast";
@@ -35,11 +36,9 @@ const Toasts = ({ clearance = 0 }) => {
     <View style={[COLUMN, styles.toasts, { marginBottom: clearance }]}>
       {notice && <NoticeToast key={notice.endsAt} {...notice} />}
       {undo && (
-        <UndoToast
-          key={undo.itemId}
-          undo={undo}
-          onDismiss={() => swipeAway(undos)}
-        />
+        <Later key={undo.itemId}>
+          <UndoToast undo={undo} onDismiss={() => swipeAway(undos)} />
+        </Later>
       )}
     </View>
   );

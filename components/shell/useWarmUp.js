@@ -1,12 +1,14 @@
 import { useEffect } from "react";
 
+// On a slow phone the first screen takes this long to fill.
+const START_MS = 700;
 const PAUSE_MS = 100;
 
 /** Runs each of `loaders` in its own turn after launch, so that no tap has to wait for a screen's code. */
 const useWarmUp = (loaders) => {
   useEffect(() => {
     const timers = loaders.map((load, index) =>
-      setTimeout(load, (index + 2) * PAUSE_MS),
+      setTimeout(load, START_MS + index * PAUSE_MS),
     );
     return () => timers.forEach(clearTimeout);
   }, [loaders]);

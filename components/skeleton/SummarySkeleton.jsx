@@ -15,19 +15,18 @@ const CHART = [
   ["100%", 126],
 ];
 
-/** A headline figure, then three tiles unless `plain`, then a chart. */
-const SummarySkeleton = ({ plain }) => (
+/** A headline figure, then three tiles, then a chart. */
+const SummarySkeleton = () => (
   <>
     <CardSkeleton lines={HEADLINE} />
-    {!plain && (
-      <View style={styles.tiles}>
-        {[0, 1, 2].map((index) => (
-          <View key={index} style={styles.tile}>
-            <CardSkeleton lines={TILE} />
-          </View>
-        ))}
-      </View>
-    )}
+
+    <View style={styles.tiles}>
+      {[0, 1, 2].map((index) => (
+        <View key={index} style={styles.tile}>
+          <CardSkeleton lines={TILE} />
+        </View>
+      ))}
+    </View>
     <CardSkeleton lines={CHART} />
   </>
 );

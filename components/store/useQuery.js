@@ -4,11 +4,11 @@ import { watch } from "../../services/sync/live";
 import useWhileFocused from "./useWhileFocused";
 
 /**
- * The result of `query(db, args)`, kept current while the screen is in front, and undefined
+ * The result of `query(db, args)`, kept current while the screen is in front, and `first`
  * until it arrives. When `args` change, the last result stays until the next replaces it.
  */
-const useQuery = (query, args = {}) => {
-  const [result, setResult] = useState({});
+const useQuery = (query, args = {}, first) => {
+  const [result, setResult] = useState({ data: first });
   const key = JSON.stringify(args);
 
   useWhileFocused(

@@ -1,10 +1,11 @@
+import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 import { canUndo } from "../../rules/decision";
 import { SETTINGS_FIELDS } from "../../rules/fields/settings";
+import { goalOf } from "../../rules/goal";
 import { totalOf } from "../../rules/totals";
-import { localDay } from "../../utils/dates";
+import { localDay, monthOf } from "../../utils/dates";
 import { all, one } from "../db/rows";
-import { readFates } from "./goal";
 import { readUndos } from "./undos";
 
 const readSettings = (db) =>
@@ -25,8 +26,14 @@ const AGENDA = `SELECT
   (SELECT count(*) ${UNANSWERED} AND regretAskedAt IS NOT NULL) AS prompts,
   (SELECT min(day) FROM dayTotals) AS firstDay`;
 
+const TOTALS = `SELECT state AS kind, currency, minor, count, unpriced FROM totals
+  UNION ALL SELECT fate, currency, minor, count, 0 FROM fateTotals
+  UNION ALL SELECT 'skippedInMonth', currency, minor, count, unpriced FROM dayTotals
+    WHERE day BETWEEN $month || '-01' AND $month || '-31' AND event = 'skipped'`;
+
 /** What most screens need. Its cost does not grow with the history. */
 export const readOverview = async (db, { now, pro }) => {
+  const today = localDay(now);
   const [
     settings,
     categories,
@@ -40,12 +47,12 @@ export const readOverview = async (db, { now, pro }) => {
     readCategories(db),
     readCooldownLists(db),
     all(db, "SELECT * FROM drafts ORDER BY rowid"),
-    all(db, "SELECT * FROM totals"),
+    all(db, TOTALS, { $month: monthOf(today) }),
     readUndos(db),
     one(db, AGENDA),
   ]);
 
-  const rowsOf = (state) => totals.filter((row) => row.state === state);
+  const rowsOf = (kind) => totals.filter((row) => row.kind === kind);
   const [waiting, ready, bought, skipped] = [
     "waiting",
     "ready",
@@ -53,20 +60,24 @@ export const readOverview = async (db, { now, pro }) => {
     "skipped",
   ].map((state) => sumBy(rowsOf(state), "count"));
   const active = waiting + ready;
+  const [open, ended] = partition(undos, (undo) =>
+    canUndo(undo, { now, pro, activeCount: active }),
+  );
 
   return {
     ...agenda,
-    ...(await readFates(db, settings)),
-    today: localDay(now),
+    today,
     pro,
     settings,
     categories,
     lists,
     drafts,
     kept: totalOf(rowsOf("skipped"), settings.currency),
+    keptThisMonth: totalOf(rowsOf("skippedInMonth"), settings.currency),
+    boughtLater: totalOf(rowsOf("boughtLater"), settings.currency),
+    goal: goalOf(settings, rowsOf("goal")[0]?.minor ?? 0),
     counts: { waiting, ready, active, decided: bought + skipped, prompts },
-    undos: undos.filter((undo) =>
-      canUndo(undo, { now, pro, activeCount: active }),
-    ),
+    undos: open,
+    endedUndoIds: ended.map(({ itemId }) => itemId),
   };
 };

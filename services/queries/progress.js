@@ -3,7 +3,7 @@ import { priceBands } from "../../rules/item";
 import { bandGroup } from "../../rules/patterns/traits";
 import { withQuietRuns, withRegretRates } from "../../rules/progress";
 import { sundayOf } from "../../rules/weekly";
-import { mondayOf, monthOf } from "../../utils/dates";
+import { mondayOf } from "../../utils/dates";
 import { all } from "../db/rows";
 import { readPatterns } from "./patterns";
 import { readActiveWeeks, readTotals } from "./weekly";
@@ -76,12 +76,10 @@ const readRegretRates = async (db, currency) => {
   };
 };
 
-export const readProgress = async (db, { today, currency }) => {
-  const month = monthOf(today);
-  const [inMonth, patterns, rates] = await Promise.all([
-    readTotals(db, { from: `${month}-01`, to: `${month}-31`, currency }),
+export const readProgress = async (db, { currency }) => {
+  const [patterns, rates] = await Promise.all([
     readPatterns(db),
     readRegretRates(db, currency),
   ]);
-  return { keptThisMonth: inMonth.skipped, patterns, rates };
+  return { patterns, rates };
 };

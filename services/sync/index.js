@@ -7,7 +7,7 @@ import { syncNotifications } from "../notifier/syncNotifications";
 import { sweepPhotos } from "../photos";
 import report from "../device/report";
 import { readOverview } from "../queries/overview";
-import { settle } from "./settle";
+import { overdueWrites } from "./settle";
 import { syncWidget } from "../widget";
 
 // Each takes the overview and is idempotent, so one that fails is made good by the next sync.
@@ -20,9 +20,13 @@ const runners = EFFECTS.map((effect) =>
 const catchUp = async (db) => {
   // Read in this task's turn: an earlier time would put a fresh decision in the future.
   const context = currentContext();
-  // With a full disk, the user can still read what they have.
-  await settle(db, context).catch(report);
-  return Promise.all([readOverview(db, context), readWatched(db)]);
+  const readAll = () =>
+    Promise.all([readOverview(db, context), readWatched(db)]);
+  const first = await readAll();
+  const writes = overdueWrites(first[0], context.now);
+  // Each stands alone. With a full disk, the user can still read what they have.
+  for (const write of writes) await db.runAsync(...write).catch(report);
+  return writes.length > 0 ? readAll() : first;
 };
 
 /** Delivers all that is on screen in one tick, so that it paints together. */

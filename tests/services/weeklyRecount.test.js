@@ -11,6 +11,7 @@ import {
   readItemSections,
   readPatternSections,
 } from "../../services/queries/itemLists";
+import { readOverview } from "../../services/queries/overview";
 import { readProgress, readWeeks } from "../../services/queries/progress";
 import { readWeek, readWeekRest } from "../../services/queries/weekly";
 import { rowsOf, seed } from "../support/data";
@@ -213,7 +214,7 @@ test("Progress lists every week since the first once, with the summary's totals"
     );
     expect(sumBy(rows, (row) => row.quietWeeks ?? 1)).toBe(inUse.length);
 
-    const { keptThisMonth } = await readProgress(db, VIEW);
+    const { keptThisMonth } = await readOverview(db, { now: START });
     for (const { week, totals } of await readAllWeeks(db)) {
       const row = rows.find((other) => other.week === week && other.totals);
       if (row) expect(row.totals).toEqual(totals);
