@@ -10,9 +10,12 @@ const TABS = [
   { name: "Settings", title: "settings.title", icon: "settings" },
 ];
 
-const COMMON_SCREENS = [
+const SOON_NEEDED = [
   () => require("../screens/ItemForm"),
+  () => require("formik"),
   () => require("../screens/Decide"),
+  () => require("react-native-reanimated"),
+  () => require("react-native-gesture-handler"),
   () => require("./Progress"),
   () => require("../screens/WeeklySummary"),
   () => require("../screens/WorthIt"),
@@ -20,7 +23,7 @@ const COMMON_SCREENS = [
 ];
 
 const TabsLayout = () => {
-  useWarmUp(COMMON_SCREENS);
+  useWarmUp(SOON_NEEDED);
   if (!useFlag("onboarded")) return <Redirect href="/screens/Onboarding" />;
   return <TabNavigator tabs={TABS} />;
 };

@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Photo from "../item/Photo";
 import Icon from "../ui/Icon";
+import Later from "../ui/Later";
 
 const ICONS = {
   skipped: "checkmark",
@@ -16,8 +17,7 @@ const ICONS = {
   waiting: "hourglass-outline",
 };
 
-/** The item's round photo, with the outcome's badge springing onto it. */
-const ResultPhoto = ({ item, small }) => {
+const Badge = ({ state }) => {
   const { colors } = useTheme();
   const scale = useSharedValue(useReducedMotion() ? 1 : 0.2);
   useEffect(() => {
@@ -26,32 +26,35 @@ const ResultPhoto = ({ item, small }) => {
   const motion = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
-  const isKept = item.state === "skipped";
+  const isKept = state === "skipped";
 
   return (
-    <View aria-hidden style={styles.frame}>
-      <View style={styles.round}>
-        <Photo item={item} size={small ? 92 : 112} />
-      </View>
-      <Animated.View
-        style={[
-          styles.badge,
-          {
-            backgroundColor: isKept ? colors.accent : colors.ink,
-            borderColor: colors.page,
-          },
-          motion,
-        ]}
-      >
-        <Icon
-          name={ICONS[item.state]}
-          size={20}
-          tone={isKept ? "onAccent" : "card"}
-        />
-      </Animated.View>
-    </View>
+    <Animated.View
+      style={[
+        styles.badge,
+        {
+          backgroundColor: isKept ? colors.accent : colors.ink,
+          borderColor: colors.page,
+        },
+        motion,
+      ]}
+    >
+      <Icon name={ICONS[state]} size={20} tone={isKept ? "onAccent" : "card"} />
+    </Animated.View>
   );
 };
+
+/** The item's round photo, with the outcome's badge springing onto it. */
+const ResultPhoto = ({ item, small }) => (
+  <View aria-hidden style={styles.frame}>
+    <View style={styles.round}>
+      <Photo item={item} size={small ? 92 : 112} />
+    </View>
+    <Later>
+      <Badge state={item.state} />
+    </Later>
+  </View>
+);
 
 const styles = StyleSheet.create({
   frame: { marginVertical: 10 },

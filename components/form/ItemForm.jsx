@@ -70,9 +70,9 @@ const ItemForm = ({ title, editor, onSave, children }) => {
         />
         <PriceChoices editor={editor} />
         {isTight && hint}
-        {isOpen && <ListField />}
-        {isOpen && <WaitField withShort />}
         <Later>
+          {isOpen && <ListField />}
+          {isOpen && <WaitField withShort />}
           <CategoryField />
           {isOpen && <PhotoField editor={editor} />}
           {isOpen && <ProWaitsOffer />}

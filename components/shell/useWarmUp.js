@@ -8,7 +8,8 @@ const PAUSE_MS = 100;
 const useWarmUp = (loaders) => {
   useEffect(() => {
     const timers = loaders.map((load, index) =>
-      setTimeout(load, START_MS + index * PAUSE_MS),
+      // Reading an export runs the module behind it.
+      setTimeout(() => Object.values(load()), START_MS + index * PAUSE_MS),
     );
     return () => timers.forEach(clearTimeout);
   }, [loaders]);

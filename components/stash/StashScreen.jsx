@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FREE_LIMIT, hasRoom } from "../../rules/tier";
 import { t } from "../../utils/i18n";
@@ -24,9 +24,7 @@ import StashEmpty from "./StashEmpty";
 import StashList from "./StashList";
 import useStashView from "./useStashView";
 
-const StashScreen = () => {
-  // The counts mostly change while Stash is behind another screen, which should paint first.
-  const counts = useDeferredValue(useOverview("counts"));
+const Stash = memo(function Stash({ counts }) {
   const pro = useOverview("pro");
   const [oldestDraft] = useOverview("drafts");
   const margin = useColumnMargin();
@@ -118,7 +116,12 @@ const StashScreen = () => {
       />
     </Screen>
   );
-};
+});
+
+// The counts mostly change while Stash is behind another screen, which should paint first.
+const StashScreen = () => (
+  <Stash counts={useDeferredValue(useOverview("counts"))} />
+);
 
 const styles = StyleSheet.create({
   chips: { paddingTop: 6, rowGap: 0 },
