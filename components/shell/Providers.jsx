@@ -9,7 +9,7 @@ import report from "../../services/device/report";
 import useFlag from "../store/useFlag";
 import { THEMES } from "../Theme";
 import ArrivalGuard from "../ui/ArrivalGuard";
-import { setSystemScheme } from "../ui/platform";
+import { paperSettings, setSystemScheme } from "../ui/platform";
 
 const Providers = ({ children }) => {
   const system = useColorScheme();
@@ -35,7 +35,7 @@ const Providers = ({ children }) => {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperProvider theme={theme}>
+      <PaperProvider theme={theme} settings={paperSettings}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={theme.dark ? "light" : "dark"} />
           <ArrivalGuard>{children}</ArrivalGuard>

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 // On a slow phone the first screen takes this long to fill.
 const START_MS = 700;
-const PAUSE_MS = 100;
+const PAUSE_MS = 60;
 
 /** Runs each of `loaders` in its own turn after launch, so that no tap has to wait for a screen's code. */
 const useWarmUp = (loaders) => {

@@ -51,3 +51,5 @@ export const revealFocusedField = (scroller, visibleHeight) => {
       }),
   );
 };
+
+export const paperSettings = { rippleEffectEnabled: true };

@@ -57,3 +57,9 @@ export const keyboardPress = (onPress) => ({
 
 // Browsers do this themselves.
 export const revealFocusedField = () => {};
+
+// Paper's ripple runs on a browser's main thread and delays each tap's result, so a press is a tint.
+export const paperSettings = { rippleEffectEnabled: false };
+const pressed = document.createElement("style");
+pressed.textContent = `[role][tabindex="0"]:active { background-image: linear-gradient(#8884, #8884) }`;
+document.head.append(pressed);
