@@ -35,7 +35,7 @@ const DecideScreen = () => {
   const decision = useQuery(
     readDecision,
     { id, earlier },
-    tapped && { item: tapped, handled: [] },
+    { first: tapped && { item: tapped, handled: [] } },
   );
   const item = decision?.item;
 

@@ -27,7 +27,7 @@ import TimeLeft from "./TimeLeft";
 const ItemDetailScreen = () => {
   const id = useItemId();
   const isFromDecide = useLocalSearchParams().from === "Decide";
-  const item = useQuery(readItem, { id }, useTappedItem(id));
+  const item = useQuery(readItem, { id }, { first: useTappedItem(id) });
   if (!item) return <ItemGone item={item} title={t("item.title")} />;
 
   const isWaiting = item.state === "waiting";

@@ -7,7 +7,7 @@ import useWhileFocused from "./useWhileFocused";
  * The result of `query(db, args)`, kept current while the screen is in front, and `first`
  * until it arrives. When `args` change, the last result stays until the next replaces it.
  */
-const useQuery = (query, args = {}, first) => {
+const useQuery = (query, args = {}, { first, isSlow } = {}) => {
   const [result, setResult] = useState({ data: first });
   const key = JSON.stringify(args);
 
@@ -17,8 +17,9 @@ const useQuery = (query, args = {}, first) => {
         watch(
           (db) => query(db, JSON.parse(key)),
           (next) => setResult((last) => (isEqual(last, next) ? last : next)),
+          isSlow,
         ),
-      [query, key],
+      [query, key, isSlow],
     ),
   );
 

@@ -24,8 +24,11 @@ const WeeklySummaryScreen = () => {
   const { currency } = useOverview("settings");
   const week = weekFromLink(useLocalSearchParams().week, today);
   const summary = useQuery(readWeek, { week, today, firstDay, currency });
-  // Read second, so that the top is painted without waiting for it.
-  const rest = useQuery(readWeekRest, { week, today, currency, pro });
+  const rest = useQuery(
+    readWeekRest,
+    { week, today, currency, pro },
+    { isSlow: true },
+  );
 
   // A week that ends while its summary is left open has not been seen whole.
   const noteOpened = useEffectEvent((opened) => {

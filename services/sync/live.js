@@ -9,6 +9,7 @@ export const overviewStore = createStore(() => null);
 const watchers = new Set();
 
 const evaluate = async (db, watcher) => {
+  watcher.isRead = true;
   const result = await watcher.query(db).then(
     (data) => ({ data }),
     (error) => ({ error }),
@@ -16,23 +17,28 @@ const evaluate = async (db, watcher) => {
   return () => watchers.has(watcher) && watcher.onResult(result);
 };
 
-/** Calls `onResult({ data })` or `onResult({ error })` now and after every change, until stopped. */
-export const watch = (query, onResult) => {
-  const watcher = { query, onResult };
+/** Reads the queries that are on screen, and gives a function that delivers them all in one tick. */
+export const readWatched = async (db, some = watchers) => {
+  const deliveries = await Promise.all(
+    Array.from(some, (watcher) => evaluate(db, watcher)),
+  );
+  return () => deliveries.forEach((deliver) => deliver());
+};
+
+/**
+ * Calls `onResult({ data })` or `onResult({ error })` now and after every change, until stopped.
+ * Queries that start together are painted together, but none waits for one that `isSlow`.
+ */
+export const watch = (query, onResult, isSlow) => {
+  const watcher = { query, onResult, isSlow };
   watchers.add(watcher);
-  read((db) => evaluate(db, watcher)).then(
+  const isDue = (other) =>
+    !other.isRead && (other === watcher || !other.isSlow);
+  read((db) => readWatched(db, Array.from(watchers).filter(isDue))).then(
     (deliver) => deliver(),
     (error) => onResult({ error }),
   );
   return () => watchers.delete(watcher);
-};
-
-/** Reads the queries that are on screen, and gives a function that delivers them all in one tick. */
-export const readWatched = async (db) => {
-  const deliveries = await Promise.all(
-    Array.from(watchers, (watcher) => evaluate(db, watcher)),
-  );
-  return () => deliveries.forEach((deliver) => deliver());
 };
 
 /** Unchanged parts keep their identity, so their components don't render again. */
