@@ -1,7 +1,9 @@
 import { I18n } from "i18n-js";
 import locales from "../locales";
 
-export const i18n = new I18n(locales, { enableFallback: true });
+export const i18n = new I18n({}, { enableFallback: true });
+// The constructor would copy every message at launch.
+i18n.translations = locales;
 
 const BOLD = /<\/?b>/g;
 

@@ -34,12 +34,19 @@ const StashList = ({ tab, filters, ...props }) => {
   const time = useDeferredValue(useNow());
   // Every sync moves the time on, and only countdowns need drawing again for that.
   const now = tab === "waiting" ? time : null;
-  const { rows: items, loadMore } = usePagedQuery(QUERIES[tab], filters);
+  const {
+    rows: items,
+    loadMore,
+    hasLoaded,
+  } = usePagedQuery(QUERIES[tab], filters);
   const { openMenu, doomed, spare } = useRowMenu();
   const rows = useMemo(
     () => (items && tab === "history" ? withMonths(items) : items),
     [items, tab],
   );
+
+  // At launch the list is laid out once, with its rows, so nothing in it shifts.
+  if (!hasLoaded) return null;
 
   const kindOf = ({ month, state }) => {
     if (month) return "month";

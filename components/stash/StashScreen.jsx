@@ -15,6 +15,7 @@ import Tabs from "../ui/Tabs";
 import useArrival from "../ui/useArrival";
 import useColumnMargin from "../ui/useColumnMargin";
 import LastWeekCard from "../weekly/LastWeekCard";
+import useUnseenWeek from "../weekly/useUnseenWeek";
 import Counts from "./Counts";
 import DraftRow from "./DraftRow";
 import EmptyList from "./EmptyList";
@@ -27,6 +28,7 @@ import useStashView from "./useStashView";
 const Stash = memo(function Stash({ counts }) {
   const pro = useOverview("pro");
   const [oldestDraft] = useOverview("drafts");
+  const unseenWeek = useUnseenWeek();
   const margin = useColumnMargin();
   const { tab, list, order, lastAddedId, showTab, showList, showPrompts } =
     useStashView(counts);
@@ -72,9 +74,7 @@ const Stash = memo(function Stash({ counts }) {
         header={
           <>
             <MoneyKept />
-            <LastWeekCard>
-              <BackupCard />
-            </LastWeekCard>
+            {unseenWeek ? <LastWeekCard {...unseenWeek} /> : <BackupCard />}
             <NotificationBanner />
             <View>
               <Tabs tabs={tabs} value={tab} onChange={showTab} />

@@ -3,7 +3,7 @@ import { createPager } from "../../services/sync/pager";
 import useWhileFocused from "./useWhileFocused";
 
 /**
- * Like `useQuery`, for a query that takes `limit` and `offset`. Gives `{ rows, loadMore }`.
+ * Like `useQuery`, for a query that takes `limit` and `offset`. Gives `{ rows, loadMore, hasLoaded }`.
  * Rows from earlier `args` stay until the new ones arrive, but never rows of another query.
  */
 const usePagedQuery = (query, args = {}) => {
@@ -22,6 +22,7 @@ const usePagedQuery = (query, args = {}) => {
   return {
     rows: result.query === query ? result.data : undefined,
     loadMore: pager.loadMore,
+    hasLoaded: Boolean(result.query),
   };
 };
 
