@@ -18,6 +18,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // A module runs when it is first used, so launch pays only for what Stash draws.
+// One that must run early needs a bare `import "…"`.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

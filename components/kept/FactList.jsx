@@ -3,6 +3,7 @@ import { useTheme } from "react-native-paper";
 import { plainText } from "../../utils/i18n";
 import { GAP, TOUCH } from "../Theme";
 import Icon from "../ui/Icon";
+import { namedByText } from "../ui/platform";
 import Sentence from "../ui/Sentence";
 import Touchable from "../ui/Touchable";
 
@@ -20,7 +21,7 @@ const FactList = ({ facts }) => {
           styles.line,
           index > 0 && { borderTopWidth: 1, borderColor: colors.track },
         ]}
-        {...(open && { label, onPress: () => open() })}
+        {...(open && { ...namedByText(label), onPress: () => open() })}
       >
         <Icon name={icon} tone={tone} />
         <Sentence parts={parts} variant="small" style={styles.text} />

@@ -9,7 +9,7 @@ import Photo from "../item/Photo";
 import Price from "../item/Price";
 import { GAP } from "../Theme";
 import Icon from "../ui/Icon";
-import { useFontScale } from "../ui/platform";
+import { namedByText, useFontScale } from "../ui/platform";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -57,7 +57,7 @@ const ShareCard = ({ editor: { form, status }, open, onEdit }) => {
       <View style={styles.body}>
         {onEdit && (name || hasPrice) ? (
           <Touchable
-            label={joinFacts([name, hasPrice && priceLabel(price)])}
+            {...namedByText(joinFacts([name, hasPrice && priceLabel(price)]))}
             hint={t("share.edit")}
             onPress={onEdit}
             style={styles.facts}

@@ -10,6 +10,8 @@ import useFlag from "../store/useFlag";
 import { THEMES } from "../Theme";
 import ArrivalGuard from "../ui/ArrivalGuard";
 import { paperSettings, setSystemScheme } from "../ui/platform";
+// Loaded now, since it must listen before the router does.
+import "../ui/useBrowserBack";
 
 const Providers = ({ children }) => {
   const system = useColorScheme();

@@ -42,7 +42,8 @@ test("last week's summary leads to its items, follows an edit, and is shared", a
   assert.doesNotMatch(text, /controller/);
 
   await app.button("Next week").click();
-  await app.button("1 to decide").click();
+  await app.button(/^1 to decide, \d to look back on/).click();
+  await app.button(/^Canvas trainers.*Ready/).click();
   await app.button("Skip it").click();
   await app.button("Done").click();
   await app.keeps("$45.00");
@@ -64,6 +65,8 @@ test("a finger or a mouse turns the week without opening the card under it", asy
   await app.visit("/screens/WeeklySummary?week=2026-12-31");
   await app.keeps("$163.00");
 
+  // A trial waits until the screen takes taps.
+  await app.button("Previous week").click({ trial: true });
   const devtools = await app.context.newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
