@@ -46,6 +46,7 @@ test("last week's summary leads to its items, follows an edit, and is shared", a
   await app.button(/^Canvas trainers.*Ready/).click();
   await app.button("Skip it").click();
   await app.button("Done").click();
+  await app.button("Back").click();
   await app.keeps("$45.00");
   await app.page.reload();
   await app.keeps("$45.00");
