@@ -105,7 +105,9 @@ const STEPS = {
         undo: { to: item.state, at },
       });
     }
+    // The slow disk took time, in which a wait may have ended.
     model.now = Date.now();
+    Notifier.fireDue();
     await sync();
   },
   async undo(model, picked) {
