@@ -70,7 +70,7 @@ test("a second tab says so, and works once the first has closed", async () => {
 
   await app.page.close();
   await second.getByRole("button", { name: "Try again" }).click();
-  await second.getByText("$9,999,999,999.99").waitFor();
+  await second.getByText("$9,999,999,999.99", { exact: true }).waitFor();
 });
 
 test("the questions work by keyboard alone, with focus on each new one", async () => {
