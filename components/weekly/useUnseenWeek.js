@@ -5,6 +5,8 @@ import useOverview from "../store/useOverview";
 import useQuery from "../store/useQuery";
 import useArrival from "../ui/useArrival";
 
+const readNothing = async () => null;
+
 /** Last week as `{ week, story }` if anything happened in it, until its summary is opened or dismissed. */
 const useUnseenWeek = () => {
   const today = useOverview("today");
@@ -12,7 +14,7 @@ const useUnseenWeek = () => {
   const isSeen = useFlag("summarySeenWeek") === week;
   // What was under its card slides up to the finger that dismissed it.
   useArrival(isSeen);
-  const story = useQuery(readWeekStory, {
+  const story = useQuery(isSeen ? readNothing : readWeekStory, {
     week,
     today,
     firstDay: useOverview("firstDay"),
