@@ -139,6 +139,8 @@ test("Undo can be swiped away", async () => {
   const [{ id }] = await app.seed([{ state: "ready" }]);
   await app.visit(`/screens/Decide?id=${id}`);
   await app.button("Skip it").click();
+  // A trial waits out the double-tap guard.
+  await app.button("Undo").click({ trial: true });
   const { x, y } = await app.text("Skipped Canvas trainers").boundingBox();
   await app.page.mouse.move(x + 10, y + 5);
   await app.page.mouse.down();
